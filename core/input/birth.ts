@@ -1,0 +1,83 @@
+import { dayFromParts, plusDays, plusMonths, type Day } from "../days";
+import { LIMITS } from "../limits";
+import { possibleNumbers, tidy, type Reading } from "./number";
+
+export interface Birth {
+  birthDate: Day;
+  birthDateEstimated: boolean;
+}
+
+const MONTHS =
+  "january february march april may june july august september october november december".split(
+    " ",
+  );
+const NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
+const AGE_PART =
+  /((?:\d+ )?\d+\/\d+|\d*[.,]?\d+)[ -]?(y(?:ears?|rs?|o)?|m(?:onths?|os?|ths?)?|w(?:eeks?|ks?)?|d(?:ays?)?)(?![a-z])/g;
+const FILLER =
+  /\b(about|around|approx|approximately|roughly|maybe|almost|nearly|old|and)\b|[~,.? -]/g;
+const UNREADABLE = "Enter a date like 14 Jan 2025, or an age like 3 months.";
+const TOO_OLD = `That is more than ${LIMITS.ageYears} years ago. Check the year.`;
+
+export function birthDateProblem(birthDate: Day, today: Day): string | null {
+  if (birthDate > today) return "That birthday is in the future.";
+  return birthDate < plusMonths(today, -12 * LIMITS.ageYears) ? TOO_OLD : null;
+}
+
+function readAge(text: string, today: Day): Reading<Day> | null {
+  const plain = text
+    .replace(/ and a half/, " 1/2")
+    .replace(/[a-z]+/g, (word) =>
+      String(word === "a" ? 1 : NUMBER_WORDS.indexOf(word) + 1 || word),
+    );
+  const parts = [...plain.matchAll(AGE_PART)];
+  if (parts.length === 0 || plain.replace(AGE_PART, " ").replace(FILLER, "")) return null;
+
+  const total = (letter: string): number =>
+    parts
+      .filter(([, , unit]) => unit?.startsWith(letter))
+      .reduce((sum, [, amount = ""]) => sum + (possibleNumbers(amount)[0] ?? 0), 0);
+  const months = total("y") * 12 + total("m");
+  const days = Math.round((months % 1) * 30 + total("w") * 7 + total("d"));
+  if (months + days / 31 > 12 * LIMITS.ageYears) return { problem: TOO_OLD };
+  return { value: plusDays(plusMonths(today, -Math.floor(months)), -days) };
+}
+
+function readDate(text: string): Reading<Day> {
+  const parts = text.replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, "$1").match(/\d+|[a-z]+/g) ?? [];
+  const yearAt = parts.findIndex((part) => /^\d{4}$/.test(part));
+  if (parts.length !== 3) return { problem: UNREADABLE };
+  if (yearAt < 0) return { problem: "Write the year in full, like 14 Jan 2025." };
+
+  const [first = "", second = ""] = parts.filter((_, index) => index !== yearAt);
+  const on = (month: string, date: string): Day | null => {
+    const named = MONTHS.findIndex((name) => month.length > 2 && name.startsWith(month)) + 1;
+    if (!/^\d\d?$/.test(date) || !(named || /^\d\d?$/.test(month))) return null;
+    return dayFromParts(Number(parts[yearAt]), named || Number(month), Number(date));
+  };
+  const monthFirst = on(first, second);
+  const dayFirst = yearAt === 0 ? null : on(second, first);
+  if (monthFirst && dayFirst && monthFirst !== dayFirst) {
+    return { problem: "The day and month could be either way round. Spell the month out." };
+  }
+  const value = monthFirst ?? dayFirst;
+  return value ? { value } : { problem: "That date isn’t on the calendar." };
+}
+
+/** Reads a birthday ("14 Jan 2025") or an age ("about 4 years"), which gives an estimated one. */
+export function readBirth(typedText: string, today: Day): Reading<Birth> {
+  const text = tidy(typedText);
+  if (text.length > LIMITS.titleLength) return { problem: UNREADABLE };
+  if (/^\d\d?$/.test(text)) return { problem: `Is that ${text} weeks, months or years?` };
+  const age = readAge(text, today);
+  const reading = age ?? (/\d/.test(text) ? readDate(text) : { problem: UNREADABLE });
+  if ("problem" in reading) return reading;
+  const problem = birthDateProblem(reading.value, today);
+  return problem ? { problem } : { value: { birthDate: reading.value, birthDateEstimated: !!age } };
+}
+
+/** A birthday in words that `readBirth` reads back, whatever the phone's language. */
+export function spellDay(day: Day): string {
+  const month = MONTHS[Number(day.slice(5, 7)) - 1] ?? "";
+  return `${Number(day.slice(8))} ${month[0]?.toUpperCase()}${month.slice(1, 3)} ${day.slice(0, 4)}`;
+}

@@ -1,0 +1,38 @@
+import type { z } from "zod";
+import type * as schemas from "./schemas";
+
+type Schemas = typeof schemas.RECORD_SCHEMAS;
+
+export type Kind = keyof Schemas;
+export type Fields<K extends Kind> = z.output<Schemas[K]>;
+export type Stored<K extends Kind> = Fields<K> & { id: string; dogId: string };
+
+export type Dog = Stored<"dog">;
+export type Owner = Stored<"owner">;
+export type RoutineTask = Stored<"routineTask">;
+export type Completion = Stored<"completion">;
+export type Measurement = Stored<"measurement">;
+
+export type User = z.output<typeof schemas.user>;
+export type UserSettings = z.output<typeof schemas.userSettings>;
+export type Entitlement = z.output<typeof schemas.entitlement>;
+export type SyncRequest = z.output<typeof schemas.syncRequest>;
+export type SyncReply = z.output<typeof schemas.syncReply>;
+export type DogPage = z.output<typeof schemas.dogPage>;
+
+export type ListedKind = Exclude<Kind, "dog">;
+
+/** A dog with its records, or with those of the days that the reader cares about. */
+export type DogFile = { dog: Dog } & { [K in ListedKind]: Stored<K>[] };
+
+export const emptyFile = (dog: Dog): DogFile => ({
+  dog,
+  dogRevision: [],
+  owner: [],
+  routineTask: [],
+  taskRevision: [],
+  completion: [],
+  skip: [],
+  badge: [],
+  measurement: [],
+});

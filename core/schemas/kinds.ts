@@ -1,0 +1,15 @@
+import { dog, dogRevision, owner } from "./dog";
+import { badge, completion, measurement, routineTask, skip, taskRevision } from "./routine";
+
+/** Every kind of record that belongs to a dog. A new kind costs a line here and a table. */
+export const RECORD_SCHEMAS = {
+  dog,
+  dogRevision,
+  owner,
+  routineTask,
+  taskRevision,
+  completion,
+  skip,
+  badge,
+  measurement,
+};
