@@ -1,3 +1,4 @@
+export * from "./app-identity";
 export * from "./breed-search";
 export * from "./breeds";
 export * from "./changes";

@@ -36,3 +36,6 @@ export const emptyFile = (dog: Dog): DogFile => ({
   badge: [],
   measurement: [],
 });
+
+/** Stands in `by` when a phone sends someone else's record back to a restored server. */
+export const UNKNOWN_OWNER = "unknown";

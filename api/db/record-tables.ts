@@ -1,0 +1,18 @@
+import type { Fields, Kind } from "@wagday/core";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import * as schema from "./schema";
+
+export type RecordTable = PgTable & Record<"dogId" | "id" | "version", PgColumn>;
+
+/** The `satisfies` makes a field without a column a compile error. */
+export const RECORD_TABLES: Record<Kind, RecordTable> = {
+  dog: schema.dogProfiles,
+  dogRevision: schema.dogRevisions,
+  owner: schema.owners,
+  routineTask: schema.routineTasks,
+  taskRevision: schema.taskRevisions,
+  completion: schema.completions,
+  skip: schema.skips,
+  badge: schema.badges,
+  measurement: schema.measurements,
+} satisfies { [K in Kind]: Record<keyof Fields<K>, PgColumn> };

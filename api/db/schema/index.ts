@@ -1,0 +1,4 @@
+export * from "./accounts";
+export * from "./dog";
+export * from "./routine";
+export * from "./sync";

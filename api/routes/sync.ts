@@ -1,0 +1,20 @@
+import { LIMITS } from "@wagday/core";
+import { syncReply, syncRequest } from "@wagday/core/schemas";
+import type { Ports } from "../services/ports";
+import { sync } from "../services/sync/sync";
+import type { Api } from "./api";
+
+export function syncRoutes(api: Api, ports: Ports): void {
+  api.post(
+    "/sync",
+    {
+      bodyLimit: LIMITS.syncBytes,
+      schema: {
+        summary: "Apply a phone's changes, and send what it lacks",
+        body: syncRequest,
+        response: { 200: syncReply },
+      },
+    },
+    (request) => sync(ports, request.caller, request.body),
+  );
+}

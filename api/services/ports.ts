@@ -1,0 +1,35 @@
+import type { Database } from "../db/connection";
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export interface PhotoFolder {
+  write(id: string, jpeg: Buffer): Promise<void>;
+  read(id: string): Promise<Buffer>;
+  /** Succeeds when the file is already gone, and fails when the whole folder is. */
+  remove(id: string): Promise<void>;
+}
+
+/** What lets a phone open this server's https links in the app. */
+export interface AppLinks {
+  appleTeamId?: string;
+  androidCertFingerprints: string[];
+}
+
+/** Everything outside the API's own code. An entry point builds these and hands them in. */
+export interface Ports {
+  db: Database;
+  mailer: Mailer;
+  photoFolder: PhotoFolder;
+  /** Without a trailing slash. */
+  publicUrl: string;
+  appLinks: AppLinks;
+}

@@ -1,0 +1,75 @@
+import { LIMITS } from "@wagday/core";
+import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import type { Database } from "../db/connection";
+import { Problem } from "./problem";
+import { fingerprint } from "./secrets";
+
+const HOUR = 3600;
+const DAY = 24 * HOUR;
+
+// Limits by network are wide, since a mobile carrier puts many owners behind one address.
+export const ALLOWANCES = {
+  mailsToAddress: {
+    points: LIMITS.linksPerHour,
+    duration: HOUR,
+    detail: `We’ve sent ${LIMITS.linksPerHour} emails to that address this hour. Use the latest, or try again later.`,
+  },
+  mailsFromNetwork: {
+    points: 500,
+    duration: HOUR,
+    detail: "Too many emails were requested from this network. Try again later.",
+  },
+  guessesFromNetwork: {
+    points: 1000,
+    duration: HOUR,
+    detail: "Too many codes were tried from this network. Try again later.",
+  },
+  uploads: {
+    points: LIMITS.uploadsPerDay,
+    duration: DAY,
+    detail: `Wagday takes up to ${LIMITS.uploadsPerDay} photos a day. Try again tomorrow.`,
+  },
+};
+
+type Allowance = keyof typeof ALLOWANCES;
+
+// The counts live in PostgreSQL, so that they hold across API processes.
+const limiter = (db: Database, allowance: Allowance): RateLimiterPostgres =>
+  new RateLimiterPostgres({
+    ...ALLOWANCES[allowance],
+    keyPrefix: allowance,
+    storeClient: db.$client,
+    storeType: "pool",
+    tableName: "rate_limits",
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  });
+
+/** Counts one use by `who`, and throws a 429 past the allowance. */
+export async function spend(db: Database, allowance: Allowance, who: string): Promise<void> {
+  try {
+    await limiter(db, allowance).consume(fingerprint(who));
+  } catch (outcome) {
+    if (!(outcome instanceof RateLimiterRes)) throw outcome;
+    const retryAfterSeconds = Math.ceil(outcome.msBeforeNext / 1000);
+    throw new Problem(429, ALLOWANCES[allowance].detail, { retryAfterSeconds });
+  }
+}
+
+/** As `spend`, but `work` that fails costs nothing: an outage must not lock an owner out. */
+export async function spendOn<T>(
+  db: Database,
+  allowance: Allowance,
+  who: string,
+  work: () => Promise<T>,
+): Promise<T> {
+  await spend(db, allowance, who);
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof Problem && error.status === 503) {
+      await limiter(db, allowance).reward(fingerprint(who));
+    }
+    throw error;
+  }
+}

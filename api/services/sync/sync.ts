@@ -1,0 +1,44 @@
+import type { DogPage, SyncReply, SyncRequest } from "@wagday/core";
+import type { Queries } from "../../db/connection";
+import { PAGE_SIZE, readRecords } from "../../db/read-records";
+import { removeReleasedPhotos } from "../photos";
+import type { Ports } from "../ports";
+import { Problem } from "../problem";
+import { loadCaller, type Caller } from "../sessions";
+import { applyChange } from "./apply-change";
+
+/** Once a reply holds a page's worth, further dogs wait for the next request. */
+async function readPages(
+  db: Queries,
+  caller: Caller,
+  cursors: SyncRequest["cursors"],
+): Promise<DogPage[]> {
+  const pages: DogPage[] = [];
+  let room = PAGE_SIZE;
+  for (const { id, counter } of caller.dogs) {
+    const cursor = Math.min(cursors[id] ?? 0, counter);
+    const records = cursor < counter && room > 0 ? await readRecords(db, id, cursor) : [];
+    const version = records.at(-1)?.version ?? cursor;
+    room -= records.length;
+    pages.push({ id, version, more: version < counter, records });
+  }
+  return pages;
+}
+
+export async function sync(ports: Ports, before: Caller, request: SyncRequest): Promise<SyncReply> {
+  const { db } = ports;
+  const refused: SyncReply["refused"] = [];
+  for (const change of request.changes) {
+    try {
+      await applyChange(db, before.user.id, change);
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      refused.push({ id: change.id, reason: error.message });
+    }
+  }
+  if (request.changes.some(({ op }) => op !== "create")) await removeReleasedPhotos(ports);
+
+  const caller = request.changes.length > 0 ? await loadCaller(db, before.tokenHash) : before;
+  const { epoch, user, entitlement } = caller;
+  return { epoch, user, entitlement, refused, dogs: await readPages(db, caller, request.cursors) };
+}
