@@ -1,3 +1,4 @@
+import { APP_SCHEME } from "@wagday/core";
 import type { FastifyRequest } from "fastify";
 import { diskPhotoFolder } from "./adapters/disk-photo-folder";
 import { smtpMailer } from "./adapters/smtp-mailer";
@@ -16,6 +17,7 @@ const ports: Ports = {
   photoFolder: await diskPhotoFolder(settings.MEDIA_DIR),
   publicUrl: settings.PUBLIC_URL,
   appLinks: {
+    appUrl: `${APP_SCHEME}://`,
     appleTeamId: settings.APPLE_TEAM_ID,
     androidCertFingerprints: settings.ANDROID_CERT_SHA256,
   },

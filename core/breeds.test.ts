@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
-import { BREEDS, breedDefaults, findBreed } from "./breeds";
+import { breedDefaults, BREEDS, findBreed } from "./breeds";
 import { BREED_FLAGS, COATS, ENERGIES, SIZES } from "./vocabulary";
 
 const EXAMPLE_BY_TASK_KEY = {

@@ -16,6 +16,7 @@ export * from "./input/number";
 export * from "./input/weight";
 export * from "./limits";
 export * from "./markup";
+export * from "./owners";
 export * from "./records";
 export * from "./routine/calories";
 export * from "./routine/changes";

@@ -16,7 +16,7 @@ export function linkRoutes(api: Api, { appLinks }: Ports): void {
         querystring: z.object({ token: z.string().max(200).default("") }),
       },
     },
-    (request, reply) => sendPage(reply, signInPage(request.query.token)),
+    (request, reply) => sendPage(reply, signInPage(appLinks.appUrl, request.query.token)),
   );
 
   api.get(

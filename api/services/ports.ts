@@ -20,6 +20,8 @@ export interface PhotoFolder {
 
 /** What lets a phone open this server's https links in the app. */
 export interface AppLinks {
+  /** What a path is appended to, to open it in the app: `wagday://`. */
+  appUrl: string;
   appleTeamId?: string;
   androidCertFingerprints: string[];
 }

@@ -1,7 +1,7 @@
 import { create, type Act, type Change } from "../changes";
 import { byDate, compareText, type Day } from "../days";
 import { readNumber, type Reading } from "../input/number";
-import { describeWeight } from "../input/weight";
+import { describeWeight, readWeight } from "../input/weight";
 import { LIMITS, within, type Range } from "../limits";
 import type { DogFile, Fields, Measurement } from "../records";
 import type { Measure, WeightUnit } from "../vocabulary";
@@ -30,10 +30,12 @@ const RANGES: Record<Measure, Range> = {
 export const isPossible = (type: Measure, value: number): boolean =>
   within(value, RANGES[type]) && (type === "weight" || Number.isInteger(value));
 
-export function readBreaths(text: string): Reading<number> {
-  const reading = readNumber(text, LIMITS.breaths, "breaths");
-  if ("problem" in reading || isPossible("breaths", reading.value)) return reading;
-  return { problem: "Enter a whole number of breaths." };
+export function readMeasure(type: Measure, text: string, units: WeightUnit): Reading<number> {
+  if (type === "weight") return readWeight(text, units);
+  if (type === "shape" && !text) return { problem: "Choose the step that is closest." };
+  const reading = readNumber(text, RANGES[type], type);
+  if ("problem" in reading || isPossible(type, reading.value)) return reading;
+  return { problem: "Enter a whole number." };
 }
 
 /** Oldest first. */

@@ -1,0 +1,74 @@
+import cors from "@fastify/cors";
+import serveFiles from "@fastify/static";
+import { diskPhotoFolder } from "../../api/adapters/disk-photo-folder";
+import { smtpMailer } from "../../api/adapters/smtp-mailer";
+import { buildApp } from "../../api/app";
+import { connect, migrateDatabase } from "../../api/db/connection";
+import type { Api } from "../../api/routes/api";
+import type { Ports } from "../../api/services/ports";
+import { openInbox, type Inbox, type ReceivedMail } from "./inbox";
+import { devRoutes } from "./routes";
+
+export interface DevApiOptions {
+  databaseUrl: string;
+  mediaDir: string;
+  /** Loopback, unless a phone is to reach it. */
+  host?: string;
+  /** Any free one, when left out. */
+  port?: number;
+  /** Where links open the app. By default, the web build that this server serves. */
+  appUrl?: string;
+  webBuild?: string;
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+export interface DevApi {
+  url: string;
+  api: Api;
+  ports: Ports;
+  inbox: Inbox;
+  close(): Promise<void>;
+}
+
+function serveWebBuild(api: Api, root: string): void {
+  api.register(async (web) => {
+    // The API's policy forbids the WebAssembly and blobs that the app needs in a browser.
+    web.addHook(
+      "onSend",
+      async (_, reply) => void reply.raw.removeHeader("content-security-policy"),
+    );
+    await web.register(serveFiles, { root });
+  });
+}
+
+/** The real API, with stand-ins handed in and the dev routes beside its own. */
+export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
+  const inbox = await openInbox(options.onMail);
+  const ports: Ports = {
+    db: connect(options.databaseUrl),
+    mailer: smtpMailer(inbox.smtpUrl, "Wagday <hello@wagday.example>"),
+    photoFolder: await diskPhotoFolder(options.mediaDir),
+    publicUrl: "",
+    appLinks: { appUrl: options.appUrl ?? "/#/", androidCertFingerprints: [] },
+  };
+  await migrateDatabase(ports.db);
+
+  const api = await buildApp(ports);
+  await api.register(cors, {
+    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+    methods: ["GET", "POST", "DELETE"],
+  });
+  devRoutes(api, ports, inbox);
+  if (options.webBuild) serveWebBuild(api, options.webBuild);
+  ports.publicUrl = await api.listen({
+    host: options.host ?? "127.0.0.1",
+    port: options.port ?? 0,
+  });
+
+  async function close(): Promise<void> {
+    api.server.closeAllConnections();
+    await Promise.all([api.close(), inbox.close()]);
+    await ports.db.$client.end();
+  }
+  return { url: ports.publicUrl, api, ports, inbox, close };
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { Linking } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ListRow } from "@/components/ListRow";
+import { Sheet } from "@/components/Sheet";
+import { services } from "@/lib/services";
+
+export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => (
+  <SafeAreaProvider>
+    <Sheet title="Dev panel" closeLabel="Close" onClose={onClose}>
+      <ListRow
+        icon="email-outline"
+        title="Open the inbox"
+        onPress={() => Linking.openURL(`${services.apiUrl}/dev/inbox`)}
+      />
+    </Sheet>
+  </SafeAreaProvider>
+);

@@ -1,0 +1,3 @@
+import { requirePostgres } from "../api/postgres";
+
+await requirePostgres();

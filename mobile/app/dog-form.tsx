@@ -1,0 +1,125 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import {
+  addDog,
+  capitalise,
+  changedFields,
+  editDog,
+  emptyFile,
+  newDog,
+  PRONOUNS,
+  rebuildRoutine,
+  remove,
+  type Change,
+  type DogDetails,
+  type DogFile,
+} from "@wagday/core";
+import { useState, type ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { Button } from "@/components/Button";
+import { RemoveButton } from "@/components/ConfirmSheet";
+import { DogAvatar } from "@/components/dog/DogAvatar";
+import { DogFields } from "@/components/dog/DogFields";
+import { DogPhotoButton } from "@/components/dog/DogPhotoButton";
+import { SuggestionsSheet } from "@/components/dog/SuggestionsSheet";
+import { FieldMessage } from "@/components/Field";
+import { FormText } from "@/components/FormFields";
+import { Gone } from "@/components/Gone";
+import { Row, Share } from "@/components/Layout";
+import { LeaveGuard } from "@/components/LeaveGuard";
+import { Screen, TitleBar } from "@/components/Screen";
+import { useDog } from "@/hooks/useDog";
+import { dogForm, type DogFormValues } from "@/lib/forms/dog-form";
+import { actNow, newId } from "@/lib/now";
+import { useToday } from "@/stores/clock";
+import { selectDog } from "@/stores/preferences";
+import { useUser } from "@/stores/records";
+import { save, saveWithPhoto, type PhotoChoice } from "@/stores/saving";
+
+/** Adds a dog, or edits the one named. Nothing is saved until its suggestions are confirmed. */
+export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { units } = useUser();
+  const file = useDog(route.params.dogId);
+  const [dogId] = useState(() => route.params.dogId ?? newId());
+  const [{ schema, defaults, before, readBirth }] = useState(() => dogForm(file, today, units));
+  const form = useForm<DogFormValues, unknown, DogDetails>({
+    resolver: zodResolver(schema),
+    defaultValues: defaults,
+  });
+  const { control, formState } = form;
+  const name = useWatch({ control, name: "name" }).trim();
+  const [photo, setPhoto] = useState<PhotoChoice>();
+  const [details, setDetails] = useState<DogDetails | null>(null);
+  if (before && !file) return <Gone />;
+
+  const openToday = (): void =>
+    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Today" }));
+  // Only what the owner changed, so that another phone's edit meanwhile is left alone.
+  const edits = before && details ? changedFields(before, details) : {};
+  const preview =
+    details &&
+    (file ? { ...file, dog: { ...file.dog, ...edits } } : emptyFile(newDog(dogId, details, today)));
+
+  async function confirm(next: DogFile, choices: Change[]): Promise<void> {
+    const dogChanges = file ? editDog(file.dog, edits, actNow()) : addDog(next.dog, actNow());
+    const changes = [...dogChanges, ...rebuildRoutine(next, today), ...choices];
+    if (!(await saveWithPhoto(changes, { dogId, kind: "dog", recordId: dogId }, photo))) return;
+    setDetails(null);
+    selectDog(dogId);
+    openToday();
+  }
+
+  const footer = (
+    <>
+      {Object.keys(formState.errors).length > 0 && (
+        <FieldMessage error="A detail above needs another look." />
+      )}
+      <Button
+        label={`Save ${name || "dog"}`}
+        onPress={form.handleSubmit((values) => setDetails(values))}
+      />
+      {file && (
+        <RemoveButton
+          label="Delete dog"
+          picture={<DogAvatar dog={file.dog} size={72} />}
+          title={`Delete ${file.dog.name}’s profile?`}
+          text={`${capitalise(PRONOUNS[file.dog.sex].his)} tasks, logs, scans and reminders will be removed. This can’t be undone.`}
+          confirmLabel="Delete profile"
+          onConfirm={async () => (await save([remove("dog", file.dog)])) && openToday()}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      header={<TitleBar title={file ? `Edit ${file.dog.name}` : "Add your dog"} />}
+      footer={footer}
+    >
+      <Row gap={14}>
+        <DogPhotoButton dog={file?.dog} choice={photo} onChange={setPhoto} />
+        <Share>
+          <FormText
+            control={control}
+            name="name"
+            label="Name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </Share>
+      </Row>
+      <DogFields form={form} readBirth={readBirth} />
+      {(formState.isDirty || photo !== undefined) && <LeaveGuard />}
+      {preview && (
+        <SuggestionsSheet
+          file={preview}
+          isNew={!file}
+          picture={<DogAvatar dog={preview.dog} size={64} preview={photo} />}
+          onConfirm={(choices) => confirm(preview, choices)}
+          onClose={() => setDetails(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createStaticNavigation, type StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createElement, type ComponentType, type ReactElement, type ReactNode } from "react";
+import { FloatingTabs } from "@/components/FloatingTabs";
+import { useSignedInLife } from "@/hooks/useSignedInLife";
+import { usePreferences } from "@/stores/preferences";
+import { useSession } from "@/stores/session";
+import { BreathsScreen } from "./breaths";
+import { CreditsScreen } from "./credits";
+import { DogFormScreen } from "./dog-form";
+import { SettingsScreen } from "./settings";
+import { SignInScreen } from "./sign-in";
+import { TaskScreen } from "./task";
+import { TodayScreen } from "./today";
+import { TourScreen } from "./tour";
+
+/** Metro loads a module where it is first named, so this keeps a screen unloaded until it opens. */
+const onDemand = <Props extends object>(load: () => ComponentType<Props>) =>
+  function OnDemand(props: Props): ReactElement {
+    return createElement(load(), props);
+  };
+
+const useIsSignedIn = (): boolean => useSession(({ phase }) => phase === "signed-in");
+const useIsSignedOut = (): boolean => !useIsSignedIn();
+const useHasSeenTour = (): boolean => usePreferences(({ tourSeen }) => tourSeen);
+const useNeedsTour = (): boolean => !useHasSeenTour();
+
+function BehindTabs({ children }: { children: ReactNode }): ReactNode {
+  useSignedInLife();
+  return children;
+}
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <FloatingTabs {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Today: TodayScreen,
+    Settings: onDemand(() => SettingsScreen),
+  },
+});
+
+const Stack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: {
+      if: useIsSignedOut,
+      screens: {
+        Tour: { if: useNeedsTour, screen: onDemand(() => TourScreen) },
+        SignIn: { if: useHasSeenTour, screen: onDemand(() => SignInScreen) },
+      },
+    },
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs: { screen: Tabs, layout: ({ children }) => <BehindTabs>{children}</BehindTabs> },
+        DogForm: onDemand(() => DogFormScreen),
+        Task: onDemand(() => TaskScreen),
+        Breaths: onDemand(() => BreathsScreen),
+        Credits: onDemand(() => CreditsScreen),
+      },
+    },
+  },
+});
+
+export const Navigation = createStaticNavigation(Stack);
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library takes our routes
+    interface RootParamList extends StaticParamList<typeof Stack> {}
+  }
+}

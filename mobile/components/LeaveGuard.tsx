@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { ConfirmSheet } from "./ConfirmSheet";
+
+/** While mounted, asks before the owner goes back. Moving on after a save is let through. */
+export function LeaveGuard(): ReactElement | null {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(true, ({ data: { action } }) =>
+    ["GO_BACK", "POP"].includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
+  );
+  return (
+    leaving && (
+      <ConfirmSheet
+        title="Leave without saving?"
+        text="What you entered here will be lost."
+        confirmLabel="Discard changes"
+        closeLabel="Keep editing"
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+}

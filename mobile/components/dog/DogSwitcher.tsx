@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Row } from "@/components/Layout";
+import { Pill } from "@/components/Pills";
+import { Tap } from "@/components/Tap";
+import { Text } from "@/components/Text";
+import { SPACE, TARGET } from "@/constants/theme";
+import { useSelectedDog } from "@/hooks/useDog";
+import { useTheme } from "@/hooks/useTheme";
+import { selectDog } from "@/stores/preferences";
+import { useRecords } from "@/stores/records";
+import { DogAvatar } from "./DogAvatar";
+
+interface Props {
+  /** Offers "All" beside the dogs. */
+  all?: { selected: boolean; onChange: (selected: boolean) => void };
+  /** A button at the end of the line. */
+  children?: ReactNode;
+}
+
+/** Tapping a dog chooses it, and tapping the chosen one opens it. */
+export function DogSwitcher({ all, children }: Props): ReactElement {
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const files = useRecords((records) => records.files);
+  const selectedId = useSelectedDog()?.dog.id;
+
+  function choose(dogId: string): void {
+    all?.onChange(false);
+    selectDog(dogId);
+  }
+  return (
+    <Row>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.dogs}
+      >
+        {files.map(({ dog }) => {
+          const chosen = dog.id === selectedId && !all?.selected;
+          return (
+            <Tap
+              key={dog.id}
+              label={chosen ? `${dog.name}’s profile` : `Switch to ${dog.name}`}
+              onPress={() =>
+                chosen ? navigation.navigate("DogForm", { dogId: dog.id }) : choose(dog.id)
+              }
+              style={
+                chosen && [
+                  styles.chosen,
+                  { backgroundColor: theme.tint, borderColor: theme.accent },
+                ]
+              }
+            >
+              <DogAvatar dog={dog} size={chosen ? 36 : TARGET} />
+              {chosen && (
+                <Text variant="rowTitle" color="accent" numberOfLines={1}>
+                  {dog.name}
+                </Text>
+              )}
+            </Tap>
+          );
+        })}
+        {all && files.length > 1 && (
+          <Pill
+            role="checkbox"
+            label="All"
+            selected={all.selected}
+            onPress={() => all.onChange(!all.selected)}
+          />
+        )}
+      </ScrollView>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dogs: { gap: SPACE.rows, alignItems: "center", minHeight: TARGET },
+  chosen: {
+    maxWidth: 160,
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingLeft: 3,
+    paddingRight: 14,
+    borderWidth: 1.5,
+    borderRadius: TARGET,
+  },
+});

@@ -1,0 +1,48 @@
+import { WEIGHT_UNITS } from "@wagday/core";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Row } from "@/components/Layout";
+import { Divided, ListRow } from "@/components/ListRow";
+import { Segments } from "@/components/Segments";
+import { Text } from "@/components/Text";
+import { useUser } from "@/stores/records";
+import { saveSettings } from "@/stores/saving";
+import { NameSheet } from "./NameSheet";
+
+export function PreferencesCard(): ReactElement {
+  const user = useUser();
+  const [isNaming, setNaming] = useState(false);
+  return (
+    <Card icon="tune-variant" label="Preferences">
+      <Divided>
+        <ListRow
+          icon="account-outline"
+          title="Your name"
+          value={user.name || "Not set"}
+          onPress={() => setNaming(true)}
+        />
+        <Row gap={10} style={styles.units}>
+          <Icon name="scale-bathroom" size={22} color="textSoft" />
+          <Text fill>Units</Text>
+          <View style={styles.choice}>
+            <Segments
+              label="Units"
+              options={WEIGHT_UNITS}
+              nameOf={String}
+              value={user.units}
+              onChange={(units) => saveSettings({ units })}
+            />
+          </View>
+        </Row>
+      </Divided>
+      {isNaming && <NameSheet onClose={() => setNaming(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  units: { paddingTop: 6 },
+  choice: { minWidth: 108 },
+});

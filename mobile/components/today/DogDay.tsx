@@ -1,0 +1,64 @@
+import { daysBetween, planDay, plusDays, SLOTS, type DogFile } from "@wagday/core";
+import { useState, type ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { OwnTaskSheet } from "@/components/task/OwnTaskSheet";
+import { useToday } from "@/stores/clock";
+import { DayHeading } from "./DayHeading";
+import { DogNews } from "./DogNews";
+import { RestingTasks } from "./RestingTasks";
+import { SlotCard, tally, type DayEntry } from "./SlotCard";
+import { SyncStatus } from "./SyncStatus";
+import { TaskRow } from "./TaskRow";
+
+export function DogDay({ file }: { file: DogFile }): ReactElement {
+  const today = useToday();
+  const [isAdding, setAdding] = useState(false);
+  // A step back lasts until midnight: the next morning always opens on the new day.
+  const [step, setStep] = useState({ takenOn: today, to: today });
+  const day = step.takenOn === today ? step.to : today;
+  const stepBack = (days: number): void => setStep({ takenOn: today, to: plusDays(today, -days) });
+
+  const tasks = planDay(file, day);
+  const entries = tasks.flatMap((task): DayEntry[] =>
+    task.state === "hidden" || task.state === "upcoming"
+      ? []
+      : [
+          {
+            slot: task.record.slot,
+            state: task.state,
+            row: <TaskRow key={task.id} file={file} task={task} day={day} />,
+          },
+        ],
+  );
+
+  return (
+    <>
+      <DayHeading
+        dog={file.dog}
+        day={day}
+        daysBack={daysBetween(day, today)}
+        onStep={stepBack}
+        {...tally(entries)}
+      />
+      <SyncStatus />
+      <DogNews file={file} />
+      {SLOTS.map((slot) => (
+        <SlotCard key={slot} slot={slot} entries={entries.filter((entry) => entry.slot === slot)} />
+      ))}
+      {day === today ? (
+        <>
+          <RestingTasks tasks={tasks} today={today} />
+          <Button
+            label="Add your own task"
+            icon="plus"
+            variant="text"
+            onPress={() => setAdding(true)}
+          />
+        </>
+      ) : (
+        <Button label="Back to today" variant="text" onPress={() => stepBack(0)} />
+      )}
+      {isAdding && <OwnTaskSheet file={file} onClose={() => setAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { capitalise, type Slot } from "@wagday/core";
+import type { ReactElement } from "react";
+import { Card, CardAction } from "@/components/Card";
+import type { IconName } from "@/components/Icon";
+import { toggleFold, usePreferences } from "@/stores/preferences";
+
+export const SLOT_ICONS: Record<Slot, IconName> = {
+  morning: "weather-sunset-up",
+  midday: "white-balance-sunny",
+  evening: "weather-night",
+};
+
+/** One line of the day. */
+export interface DayEntry {
+  slot: Slot;
+  state: "open" | "done" | "skipped";
+  row: ReactElement;
+}
+
+export function tally(entries: DayEntry[]): { done: number; total: number } {
+  return {
+    done: entries.filter(({ state }) => state === "done").length,
+    total: entries.filter(({ state }) => state !== "skipped").length,
+  };
+}
+
+export function SlotCard({ slot, entries }: { slot: Slot; entries: DayEntry[] }): ReactElement {
+  const isFolded = usePreferences(({ foldedSlots }) => foldedSlots.includes(slot));
+  const { done, total } = tally(entries);
+  const shown = entries.filter(({ state }) => !isFolded || state !== "done");
+  const progress =
+    done === total ? `All ${done} done` : isFolded ? `${done} more done` : `${done} of ${total}`;
+  const fold = (
+    <CardAction
+      label={`${progress}. ${isFolded ? "Show" : "Fold away"} finished ${slot} tasks`}
+      text={progress}
+      icon={isFolded ? "chevron-down" : "chevron-up"}
+      onPress={() => toggleFold(slot)}
+    />
+  );
+  return (
+    <Card
+      holdsRows
+      icon={SLOT_ICONS[slot]}
+      label={capitalise(slot)}
+      aside={done > 0 ? fold : total > 0 ? `${total} to do` : "Time to rest"}
+    >
+      {shown.length > 0 && shown.map(({ row }) => row)}
+    </Card>
+  );
+}

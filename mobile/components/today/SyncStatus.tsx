@@ -1,0 +1,42 @@
+import { countOf } from "@wagday/core";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Icon } from "@/components/Icon";
+import { Row } from "@/components/Layout";
+import { Notice } from "@/components/Notice";
+import { Text } from "@/components/Text";
+import { useRecords } from "@/stores/records";
+import { dismissRefusals } from "@/stores/saving";
+import { useSync } from "@/stores/sync";
+
+/** A quiet line while changes wait, and a notice when the server has refused any. */
+export function SyncStatus(): ReactElement {
+  const isOffline = useSync((sync) => sync.isOffline);
+  const waiting = useRecords(({ unsentCount }) => (isOffline ? unsentCount : 0));
+  const refusals = useRecords((records) => records.refusals);
+  return (
+    <>
+      {waiting > 0 && (
+        <Row gap={6} style={styles.line}>
+          <Icon name="cloud-off-outline" size={16} color="textSoft" />
+          <Text variant="caption" color="textSoft">
+            Saved on this phone · {countOf(waiting, "change")} waiting to sync
+          </Text>
+        </Row>
+      )}
+      {refusals.length > 0 && (
+        <Notice
+          tone="warm"
+          title={`${countOf(refusals.length, "change")} couldn’t be kept`}
+          onDismiss={dismissRefusals}
+        >
+          {[...new Set(refusals)].join(" ")}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { justifyContent: "center" },
+});

@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useRecords } from "@/stores/records";
+import { useSession } from "@/stores/session";
+import { startUpkeep } from "@/stores/upkeep";
+
+/** Leads an owner who has just signed in, and turns out to have no dog, to Add Dog. */
+function useFirstScreen(): void {
+  const navigation = useNavigation();
+  const isFresh = useSession((session) => session.isFresh);
+  const hasHeard = useRecords(({ hasEverSynced }) => hasEverSynced);
+  useEffect(() => {
+    if (!isFresh || !hasHeard) return;
+    useSession.setState({ isFresh: false });
+    const { files, arrivingDogIds } = useRecords.getState();
+    if (files.length + arrivingDogIds.length === 0) navigation.navigate("DogForm", {});
+  }, [hasHeard, isFresh, navigation]);
+}
+
+/** What runs behind the tabs. It starts once they are drawn, so Today never waits for it. */
+export function useSignedInLife(): void {
+  const account = useRecords((records) => records.account);
+  useEffect(() => (account ? startUpkeep(account) : undefined), [account]);
+  useFirstScreen();
+}

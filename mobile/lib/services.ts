@@ -1,0 +1,41 @@
+import type { ComponentType } from "react";
+
+export interface Keystore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Photos that the server doesn't have yet. Names are relative, as `folder/file.jpg`. */
+export interface PhotoFiles {
+  /** Copies a picked photo out of the cache, which the system may purge. */
+  keep(sourceUri: string, name: string): Promise<void>;
+  uriOf(name: string): Promise<string>;
+  /** The file as this platform's FormData takes it. */
+  asFormPart(name: string): Promise<Blob>;
+  remove(name: string): Promise<void>;
+  removeFolder(folder: string): Promise<void>;
+}
+
+export interface DateTimeInputProps {
+  mode: "date" | "time";
+  label: string;
+  /** A `Day` or a `ClockTime`. */
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** Everything that differs between a phone and development. An entry point hands these in. */
+export interface Services {
+  apiUrl: string;
+  keystore: Keystore;
+  photoFiles: PhotoFiles;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  openSettings(): void;
+}
+
+export const services = {} as Services;
+
+export function provideServices(given: Services): void {
+  Object.assign(services, given);
+}

@@ -1,0 +1,40 @@
+import {
+  capitalise,
+  nameOfDoer,
+  remove,
+  takeBack,
+  undoable,
+  type Change,
+  type DogFile,
+  type Kind,
+} from "@wagday/core";
+import { describeDeeds, type Deed } from "@/lib/deeds";
+import { showNote, type ShortNote } from "@/lib/notes";
+import { useClock } from "./clock";
+import { useRecords } from "./records";
+import { save } from "./saving";
+
+const myId = (): string => useRecords.getState().user.id;
+
+/** Saves something that the owner did, then shows a note that can take it back. */
+export async function saveDeed(changes: Change[], note: ShortNote): Promise<boolean> {
+  const saved = await save(changes);
+  if (saved) showNote({ ...note, onUndo: () => save(takeBack(changes)) });
+  return saved;
+}
+
+export const myDeeds = <D extends Deed>(file: DogFile, deeds: D[]): D[] =>
+  undoable(file, myId(), deeds);
+
+/** Takes back the owner's own among `deeds`, or says whose they are. */
+export async function undoDeeds(file: DogFile, kind: Kind, deeds: Deed[]): Promise<void> {
+  const mine = myDeeds(file, deeds);
+  if (mine.length > 0) await save(mine.map((deed) => remove(kind, deed)));
+  else if (deeds[0]) {
+    const name = capitalise(nameOfDoer(file, myId(), deeds[0]));
+    showNote({ title: `${name} did this one.`, text: "Only they can take it back." });
+  }
+}
+
+export const creditLine = (verb: string, deeds: Deed[], file: DogFile): string =>
+  describeDeeds(verb, deeds, file, myId(), useClock.getState().timeZone);

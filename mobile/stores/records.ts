@@ -1,0 +1,48 @@
+import type { User } from "@wagday/core";
+import { create } from "zustand";
+import type { Connection } from "@/lib/api/http";
+import type { LocalDb } from "@/lib/db/local-db";
+import { readSnapshot, type Snapshot } from "@/lib/db/snapshot";
+import { useClock } from "./clock";
+
+/** The signed-in owner's database and session. */
+export interface Account {
+  ownerKey: string;
+  db: LocalDb;
+  connection: Connection;
+}
+
+interface RecordsState extends Snapshot {
+  account: Account | null;
+  /** Moves on whenever the database has changed, so that screens can read it again. */
+  revision: number;
+}
+
+/** What the screens draw. It only ever holds what the phone's database has already saved. */
+export const useRecords = create<RecordsState>(() => ({
+  account: null,
+  revision: 0,
+  user: {} as User,
+  files: [],
+  arrivingDogIds: [],
+  hasEverSynced: false,
+  unsentCount: 0,
+  refusals: [],
+  localPhotos: {},
+}));
+
+export function currentAccount(): Account {
+  const { account } = useRecords.getState();
+  if (!account) throw new Error("Nobody is signed in.");
+  return account;
+}
+
+export const isCurrent = (account: Account): boolean => useRecords.getState().account === account;
+
+export async function reloadRecords(account: Account): Promise<void> {
+  const snapshot = await account.db.read((sql) => readSnapshot(sql, useClock.getState().day));
+  if (isCurrent(account))
+    useRecords.setState(({ revision }) => ({ ...snapshot, revision: revision + 1 }));
+}
+
+export const useUser = (): User => useRecords((records) => records.user);

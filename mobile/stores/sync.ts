@@ -1,0 +1,78 @@
+import { create } from "zustand";
+import { statusOf } from "@/lib/api/http";
+import { postSync, uploadPhoto } from "@/lib/api/records";
+import { newId } from "@/lib/now";
+import { services } from "@/lib/services";
+import { exchange } from "@/lib/sync/exchange";
+import { removeSpentFiles, sendNextPhoto, type PhotoContext } from "@/lib/sync/photos";
+import { createWorker, type Worker } from "@/lib/sync/worker";
+import { isCurrent, reloadRecords, type Account } from "./records";
+
+interface SyncState {
+  hasTried: boolean;
+  /** The last try didn't get through. */
+  isOffline: boolean;
+}
+
+export const useSync = create<SyncState>(() => ({ hasTried: false, isOffline: false }));
+
+let workers: { records: Worker; photos: Worker } | null = null;
+
+/** `onRejected` hears a 401 for a token that no longer works, or a 410 for a deleted account. */
+export function startSyncing(account: Account, onRejected: (status: 401 | 410) => void): void {
+  const { db, connection } = account;
+  const photoContext: PhotoContext = {
+    db,
+    newId,
+    upload: async (file) => uploadPhoto(connection, await services.photoFiles.asFormPart(file)),
+    removeFile: (file) => services.photoFiles.remove(file),
+  };
+
+  const records = createWorker(
+    async () => {
+      const { changed, again } = await exchange({
+        db,
+        newId,
+        post: (request) => postSync(connection, request),
+      });
+      if (!isCurrent(account)) return false;
+      if (changed) {
+        await reloadRecords(account);
+        await removeSpentFiles(photoContext);
+      }
+      useSync.setState({ hasTried: true, isOffline: false });
+      return again;
+    },
+    (error) => {
+      const status = statusOf(error);
+      if (status === 401 || status === 410) onRejected(status);
+      else useSync.setState({ hasTried: true, isOffline: true });
+    },
+  );
+
+  // Photos have a worker of their own, so that a slow upload never holds up a tick.
+  const photos = createWorker(async () => {
+    const sent = await sendNextPhoto(photoContext);
+    if (sent) await Promise.all([reloadRecords(account), records.run()]);
+    return sent;
+  });
+  workers = { records, photos };
+}
+
+export function stopSyncing(): void {
+  workers?.records.stop();
+  workers?.photos.stop();
+  workers = null;
+  useSync.setState(useSync.getInitialState());
+}
+
+/** Resolves to whether the phone's records and the server's now agree. It never rejects. */
+export async function syncNow(): Promise<boolean> {
+  void workers?.photos.run();
+  return workers?.records.run() ?? false;
+}
+
+/** As `syncNow`, but waits for photos too. */
+export async function sendEverything(): Promise<void> {
+  await Promise.all([workers?.photos.run(), workers?.records.run()]);
+}

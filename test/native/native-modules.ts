@@ -1,0 +1,49 @@
+import { jest } from "@jest/globals";
+
+// Only what is native code on a phone is replaced. The app and its adapters are the real ones.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("@gorhom/bottom-sheet", () => ({
+  ...jest.requireActual("@gorhom/bottom-sheet"),
+  __esModule: true,
+  BottomSheetScrollView: jest.requireActual("react-native").ScrollView,
+  BottomSheetFlatList: jest.requireActual("react-native").FlatList,
+}));
+jest.mock("expo-sqlite", () => ({
+  openDatabaseAsync: async () => jest.requireActual("../support/sqlite").openSqlite(),
+  deleteDatabaseAsync: async () => {},
+}));
+jest.mock("expo-crypto", () => {
+  const { hash, randomUUID } = jest.requireActual("node:crypto");
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+  };
+});
+jest.mock("expo-secure-store", () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, secret) => void secrets.set(key, secret),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  };
+});
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-US", measurementSystem: "us" }],
+  getCalendars: jest.fn(() => [
+    { timeZone: "America/New_York", uses24hourClock: false, firstWeekday: 1 },
+  ]),
+}));
+jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
