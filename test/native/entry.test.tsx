@@ -1,5 +1,5 @@
 import { expect, jest, test } from "@jest/globals";
-import { configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { configure, fireEventAsync, renderAsync, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { getItemAsync } from "expo-secure-store";
 import "@/index";
@@ -30,12 +30,13 @@ jest.mock("axios", () => {
 });
 
 configure({ asyncUtilTimeout: 60_000 });
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (label) => fireEventAsync.press(await screen.findByLabelText(label));
+const type = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
-test("the production entry goes from the tour to a ticked routine", async () => {
+test("the production entry goes from the tour to a ticked routine, and signs out", async () => {
   const [[App]] = registerRootComponent.mock.calls;
-  render(<App />);
+  await renderAsync(<App />);
   await press("Skip");
   await type("Email", "alex@example.com");
   await press("Email me a link");
@@ -58,4 +59,7 @@ test("the production entry goes from the tour to a ticked routine", async () => 
 
   expect(await screen.findByRole("checkbox", { name: "Breakfast", checked: true })).toBeTruthy();
   expect(await getItemAsync("session")).toContain("secret-token");
+
+  for (const step of ["Settings", /^Sign out,/, "Sign out", "Sign out anyway"]) await press(step);
+  expect(await getItemAsync("session")).toBeNull();
 });

@@ -17,7 +17,11 @@ module.exports = {
       ],
     },
     transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES})`],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/mobile/$1" },
+    moduleNameMapper: {
+      // Metro takes this package's source, whose worklets differ from its CommonJS build's.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      "^@/(.*)$": "<rootDir>/mobile/$1",
+    },
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "<rootDir>/test/native/native-modules.ts",
