@@ -1,4 +1,5 @@
 import { DAY_MS, type Day } from "./days";
+import { type Slot } from "./vocabulary";
 
 /** Local wall time, `HH:MM`. */
 export type ClockTime = string;
@@ -49,4 +50,9 @@ export function instantOf(day: Day, time: ClockTime, timeZone: string): number {
   const after = withOffsetAt(wall + DAY_MS);
   if (before === after) return before;
   return [before, after].find((instant) => wallTimeAsUtc(instant, timeZone) === wall) ?? before;
+}
+
+export function slotOf(time: ClockTime): Slot {
+  if (time < "11:00") return "morning";
+  return time < "17:00" ? "midday" : "evening";
 }

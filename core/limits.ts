@@ -7,6 +7,9 @@ export interface Range {
 export const LIMITS = {
   dogsPerOwner: 50,
   tasksPerDog: 200,
+  careItemsPerDog: 200,
+  /** iOS keeps only 64. */
+  reminders: 60,
   nameLength: 30,
   titleLength: 80,
   noteLength: 5000,

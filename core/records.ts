@@ -12,6 +12,8 @@ export type Owner = Stored<"owner">;
 export type RoutineTask = Stored<"routineTask">;
 export type Completion = Stored<"completion">;
 export type Measurement = Stored<"measurement">;
+export type CareItem = Stored<"careItem">;
+export type CareLog = Stored<"careLog">;
 
 export type User = z.output<typeof schemas.user>;
 export type UserSettings = z.output<typeof schemas.userSettings>;
@@ -35,6 +37,10 @@ export const emptyFile = (dog: Dog): DogFile => ({
   skip: [],
   badge: [],
   measurement: [],
+  careItem: [],
+  careRevision: [],
+  careLog: [],
+  recap: [],
 });
 
 /** Stands in `by` when a phone sends someone else's record back to a restored server. */

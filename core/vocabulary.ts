@@ -18,6 +18,15 @@ export const TASK_SOURCES = ["rule", "breed", "user"] as const;
 export const WEIGHT_UNITS = ["kg", "lb"] as const;
 export const FOOD_UNITS = ["g", "cup"] as const;
 export const MEASURES = ["weight", "breaths", "shape"] as const;
+export const CARE_TYPES = [
+  "nail_trim",
+  "flea_tick",
+  "heartworm",
+  "bath",
+  "grooming",
+  "vet_visit",
+  "custom",
+] as const;
 
 export type Size = (typeof SIZES)[number];
 export type Coat = (typeof COATS)[number];
@@ -30,3 +39,4 @@ export type TaskSource = (typeof TASK_SOURCES)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export type FoodUnit = (typeof FOOD_UNITS)[number];
 export type Measure = (typeof MEASURES)[number];
+export type CareType = (typeof CARE_TYPES)[number];

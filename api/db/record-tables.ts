@@ -15,4 +15,8 @@ export const RECORD_TABLES: Record<Kind, RecordTable> = {
   skip: schema.skips,
   badge: schema.badges,
   measurement: schema.measurements,
+  careItem: schema.careItems,
+  careRevision: schema.careRevisions,
+  careLog: schema.careLogs,
+  recap: schema.recaps,
 } satisfies { [K in Kind]: Record<keyof Fields<K>, PgColumn> };

@@ -58,6 +58,10 @@ export const cautionsFor = (dog: Dog, task: Task, day: Day): string[] =>
     fillIn(text, wordsFor(dog, day)),
   );
 
+/** "Morning walk", without its minutes. The owner's own titles stay whole. */
+export const shortTitle = ({ template, title }: Task & TaskText): string =>
+  template ? title.replace(/,.*/, "") : title;
+
 export const categoryOf = (task: Task): TaskCategory => task.template?.category ?? "care";
 
 /** A short note for a tick. Consecutive values of `turn` never give the same one. */

@@ -1,4 +1,6 @@
+import { careItem, careLog, careRevision } from "./care";
 import { dog, dogRevision, owner } from "./dog";
+import { recap } from "./recap";
 import { badge, completion, measurement, routineTask, skip, taskRevision } from "./routine";
 
 /** Every kind of record that belongs to a dog. A new kind costs a line here and a table. */
@@ -12,4 +14,8 @@ export const RECORD_SCHEMAS = {
   skip,
   badge,
   measurement,
+  careItem,
+  careRevision,
+  careLog,
+  recap,
 };

@@ -34,6 +34,46 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "care_items" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"next_due" date NOT NULL,
+	"due_set_after" text,
+	"interval_days" integer,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"time" text NOT NULL,
+	"remind" boolean NOT NULL,
+	"added_on" date NOT NULL,
+	"ended_on" date,
+	CONSTRAINT "care_items_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "care_logs" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"by" text NOT NULL,
+	"care_item_id" text NOT NULL,
+	"done_at" timestamptz NOT NULL,
+	CONSTRAINT "care_logs_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "care_revisions" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"next_due" date NOT NULL,
+	"due_set_after" text,
+	"interval_days" integer,
+	"care_item_id" text NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "care_revisions_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "dog_profiles" (
 	"dog_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -125,6 +165,20 @@ CREATE TABLE "measurements" (
 	CONSTRAINT "measurements_dog_id_id_pk" PRIMARY KEY("dog_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "recaps" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"month" text NOT NULL,
+	"completion_rate" double precision,
+	"best_streak" integer NOT NULL,
+	"care_done" integer NOT NULL,
+	"care_overdue" integer NOT NULL,
+	"scans" integer NOT NULL,
+	"focus" text[] NOT NULL,
+	CONSTRAINT "recaps_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "routine_tasks" (
 	"dog_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -190,6 +244,9 @@ CREATE TABLE "server_state" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_items" ADD CONSTRAINT "care_items_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_revisions" ADD CONSTRAINT "care_revisions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dog_profiles" ADD CONSTRAINT "dog_profiles_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dog_revisions" ADD CONSTRAINT "dog_revisions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owners" ADD CONSTRAINT "owners_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -199,6 +256,7 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_dog_id_dogs_id_fk" FOREIGN KEY ("dog
 ALTER TABLE "badges" ADD CONSTRAINT "badges_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "measurements" ADD CONSTRAINT "measurements_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recaps" ADD CONSTRAINT "recaps_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routine_tasks" ADD CONSTRAINT "routine_tasks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skips" ADD CONSTRAINT "skips_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_revisions" ADD CONSTRAINT "task_revisions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -206,6 +264,9 @@ ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_user_id_users_id_f
 ALTER TABLE "deleted_records" ADD CONSTRAINT "deleted_records_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_proofs_email_index" ON "email_proofs" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "care_items_dog_id_version_index" ON "care_items" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "care_logs_dog_id_version_index" ON "care_logs" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "care_revisions_dog_id_version_index" ON "care_revisions" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "dog_profiles_dog_id_version_index" ON "dog_profiles" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "dog_revisions_dog_id_version_index" ON "dog_revisions" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "owners_dog_id_version_index" ON "owners" USING btree ("dog_id","version");--> statement-breakpoint
@@ -214,6 +275,7 @@ CREATE INDEX "photos_uploader_id_dog_id_index" ON "photos" USING btree ("uploade
 CREATE INDEX "badges_dog_id_version_index" ON "badges" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "completions_dog_id_version_index" ON "completions" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "measurements_dog_id_version_index" ON "measurements" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "recaps_dog_id_version_index" ON "recaps" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "routine_tasks_dog_id_version_index" ON "routine_tasks" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "skips_dog_id_version_index" ON "skips" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "task_revisions_dog_id_version_index" ON "task_revisions" USING btree ("dog_id","version");--> statement-breakpoint

@@ -1,4 +1,5 @@
 export * from "./accounts";
+export * from "./care";
 export * from "./dog";
 export * from "./routine";
 export * from "./sync";

@@ -62,3 +62,18 @@ export const measurements = pgTable(
   { ...deedColumns, type: text().notNull(), value: doublePrecision().notNull() },
   recordKeys,
 );
+
+export const recaps = pgTable(
+  "recaps",
+  {
+    ...recordColumns,
+    month: text().notNull(),
+    completionRate: doublePrecision(),
+    bestStreak: integer().notNull(),
+    careDone: integer().notNull(),
+    careOverdue: integer().notNull(),
+    scans: integer().notNull(),
+    focus: text().array().notNull(),
+  },
+  recordKeys,
+);

@@ -40,9 +40,17 @@ const parseEdit = (schema: z.ZodObject, sent: Values): Values =>
       .map(([name, field]) => [name, parse(field, sent[name], name)]),
   );
 
-function parseCreate(schema: z.ZodObject, sent: Values): Values {
+/** The dates that a phone may leave to the server, which has only UTC to go by. */
+function withDates(kind: Kind, sent: Values): Values {
   const createdAt = instantNow();
-  return parse(schema, { createdAt, addedOn: createdAt.slice(0, 10), ...sent });
+  const happenedAt = sent.doneAt ?? sent.createdAt ?? createdAt;
+  const takesDay = kind === "careLog" && typeof happenedAt === "string";
+  return {
+    createdAt,
+    addedOn: createdAt.slice(0, 10),
+    date: takesDay ? happenedAt.slice(0, 10) : undefined,
+    ...sent,
+  };
 }
 
 /** The rules that need today's date, or two fields together. */
@@ -83,7 +91,9 @@ export function checkChange(change: Envelope): RecordChange {
   const key = { kind, dogId, id };
   if (op === "delete") return { op, key, fields: {} };
   const sent = parse(anObject, change.fields, "fields") ?? {};
-  const fields = (op === "create" ? parseCreate : parseEdit)(RECORD_SCHEMAS[kind], sent);
+  const schema = RECORD_SCHEMAS[kind];
+  const fields =
+    op === "create" ? parse<Values>(schema, withDates(kind, sent)) : parseEdit(schema, sent);
   checkSense(kind, fields);
   return { op, key, fields };
 }

@@ -3,7 +3,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Queries } from "../../db/connection";
 import type { RecordTable } from "../../db/record-tables";
-import { routineTasks } from "../../db/schema";
+import { careItems, routineTasks } from "../../db/schema";
 import { Problem } from "../problem";
 import type { RecordChange } from "./check-change";
 
@@ -15,6 +15,7 @@ interface Quota {
 
 const QUOTAS: Partial<Record<Kind, Quota>> = {
   routineTask: { table: routineTasks, most: LIMITS.tasksPerDog, noun: "tasks" },
+  careItem: { table: careItems, most: LIMITS.careItemsPerDog, noun: "care items" },
 };
 
 /** Run after a write. Ended records don't count, and the routine's own tasks always get in. */

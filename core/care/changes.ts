@@ -1,0 +1,88 @@
+import { changedFields, create, edit, type Act, type Change } from "../changes";
+import { instantOf } from "../clock";
+import { plusDays, type Day } from "../days";
+import { ageInWeeks } from "../dog/age";
+import type { CareItem, DogFile } from "../records";
+import { revisionId } from "../revisions";
+import type { CareType } from "../vocabulary";
+import { careStatus, type CareStatus } from "./status";
+import { CARE_NAMES, DEFAULT_CARE_TIME, intervalAdvice } from "./types";
+
+export type CareDetails = Pick<
+  CareItem,
+  "type" | "title" | "nextDue" | "intervalDays" | "time" | "remind"
+>;
+
+export const addCare = (
+  dogId: string,
+  details: CareDetails & Partial<CareItem>,
+  act: Act,
+): Change =>
+  create("careItem", dogId, act.newId(), {
+    dueSetAfter: null,
+    addedOn: act.day,
+    endedOn: null,
+    ...details,
+  });
+
+export function editCare(
+  { item, lastLogs }: CareStatus,
+  details: CareDetails,
+  today: Day,
+): Change[] {
+  // A date that the last log gives anyway isn't pinned, so that undoing the log still moves it back.
+  const fromLogs =
+    careStatus({ ...item, ...details, dueSetAfter: null }, lastLogs).nextDue ??
+    (item.dueSetAfter ? null : item.nextDue);
+  const schedule =
+    lastLogs[0] && fromLogs === details.nextDue
+      ? { nextDue: item.nextDue, dueSetAfter: null }
+      : { nextDue: details.nextDue, dueSetAfter: lastLogs[0]?.id ?? null };
+  const wanted = { ...details, ...schedule };
+
+  const { nextDue, dueSetAfter, intervalDays } = item;
+  const before = { nextDue, dueSetAfter, intervalDays };
+  const movesSchedule = Object.keys(changedFields(item, wanted)).some((name) => name in before);
+  const revision = { ...before, careItemId: item.id, date: today };
+  return [
+    ...(movesSchedule
+      ? [create("careRevision", item.dogId, revisionId(item.id, today), revision)]
+      : []),
+    ...edit("careItem", item, wanted),
+  ];
+}
+
+/** Ends it from today. Its logs stay. */
+export const endCare = (item: CareItem, today: Day): Change[] =>
+  edit("careItem", item, { endedOn: today });
+
+export function logCare(item: CareItem, date: Day, act: Act): Change[] {
+  const doneAt =
+    date === act.day
+      ? act.instant
+      : new Date(instantOf(date, item.time, act.timeZone)).toISOString();
+  const log = { careItemId: item.id, date, doneAt, createdAt: act.instant, by: null };
+  return [create("careLog", item.dogId, act.newId(), log)];
+}
+
+export interface CareSuggestion {
+  details: CareDetails;
+  why: string;
+}
+
+/** The nail trim, and grooming for coats that need it, unless the calendar has them already. */
+export function suggestedCare({ dog, careItem }: DogFile, today: Day): CareSuggestion[] {
+  const needsGroomer = ["long", "curly", "wire"].includes(dog.coat) && ageInWeeks(dog, today) >= 8;
+  const types: CareType[] = needsGroomer ? ["nail_trim", "grooming"] : ["nail_trim"];
+  return types
+    .filter((type) => !careItem.some((item) => item.type === type && item.endedOn === null))
+    .map((type) => {
+      const { preset, why } = intervalAdvice(type, dog, today);
+      const schedule = {
+        intervalDays: preset!,
+        nextDue: plusDays(today, preset!),
+        time: DEFAULT_CARE_TIME,
+      };
+      return { why, details: { ...schedule, type, title: CARE_NAMES[type], remind: true } };
+    });
+}

@@ -1,0 +1,45 @@
+import { currentCare, lateHeartwormAdvice, type CareStatus } from "../care/status";
+import type { Moment } from "../clock";
+import { daysBetween, plusDays, type Day } from "../days";
+import type { DogFile } from "../records";
+import type { QuietHours } from "./quiet-hours";
+import { gentleInstant, type Reminder } from "./reminder";
+
+// They are scheduled ahead, since the app may not be opened while the item waits.
+const LATER_FOLLOW_UPS = 3;
+
+/** Days after the due date: on it, after 2, after 7, then once each interval and weekly at most. */
+function remindAfter(intervalDays: number | null, daysLate: number): number[] {
+  if (intervalDays === null) return [0, 2, 7];
+  const step = Math.max(intervalDays, 7);
+  // From yesterday, whose reminder quiet hours may have moved to this morning.
+  const first = Math.ceil(Math.max(14, daysLate - 1) / step);
+  return [
+    0,
+    2,
+    7,
+    ...Array.from({ length: LATER_FOLLOW_UPS }, (_, index) => (first + index) * step),
+  ];
+}
+
+function bodyOn(day: Day, status: CareStatus): string {
+  if (day === status.nextDue) return "It’s due today. Whenever you both have a quiet moment.";
+  return lateHeartwormAdvice(status, day) ?? "It’s still on the list, for when it suits you both.";
+}
+
+export function careReminders(file: DogFile, quiet: QuietHours, now: Moment): Reminder[] {
+  return currentCare(file).flatMap((status) => {
+    const { item, nextDue: due } = status;
+    if (!item.remind || due === null) return [];
+    return remindAfter(item.intervalDays, daysBetween(due, now.day)).map((days): Reminder => {
+      const day = plusDays(due, days);
+      return {
+        id: `care/${item.dogId}/${item.id}/${day}`,
+        at: gentleInstant(day, item.time, quiet, now),
+        title: `${item.title} for ${file.dog.name}`,
+        body: bodyOn(day, status),
+        target: { type: "care", dogId: item.dogId, careItemId: item.id, due },
+      };
+    });
+  });
+}

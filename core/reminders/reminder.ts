@@ -1,0 +1,22 @@
+import { instantOf, type ClockTime, type Moment } from "../clock";
+import { plusDays, type Day } from "../days";
+import { afterQuietHours, type QuietHours } from "./quiet-hours";
+
+/** What a reminder opens, and what its Done button marks. */
+export type ReminderTarget = { type: "care"; dogId: string; careItemId: string; due: Day };
+
+export interface Reminder {
+  /** The same on every planning, so that scheduling it again replaces it. */
+  id: string;
+  /** Milliseconds since 1970. */
+  at: number;
+  title: string;
+  body: string;
+  /** Null opens Today. */
+  target: ReminderTarget | null;
+}
+
+export function gentleInstant(day: Day, wanted: ClockTime, quiet: QuietHours, now: Moment): number {
+  const { time, daysLater } = afterQuietHours(wanted, quiet);
+  return instantOf(plusDays(day, daysLater), time, now.timeZone);
+}
