@@ -2,8 +2,13 @@ import { TextInput } from "react-native";
 import { showNote } from "@/lib/notes";
 import type { Services } from "@/lib/services";
 import { useLinks } from "@/stores/links";
+import { devNotifier } from "../stand-ins/notifier";
 import { DateTimeInput } from "./DateTimeInput";
 import { photoFiles } from "./photo-files";
+
+interface WeekLocale {
+  getWeekInfo(): { firstDay: number };
+}
 
 function actLikeAPhone(): void {
   // The sheet's input calls this on blur, and react-native-web has only the older name.
@@ -18,12 +23,16 @@ export function browserServices(apiUrl: string): Services {
   return {
     apiUrl,
     photoFiles,
+    notifier: devNotifier,
     DateTimeInput,
     keystore: {
       read: async () => localStorage.getItem("keystore"),
       write: async (secret) => localStorage.setItem("keystore", secret),
       clear: async () => localStorage.removeItem("keystore"),
     },
+    // expo-localization numbers the days differently in a browser than on a phone.
+    firstWeekday: () =>
+      (new Intl.Locale(navigator.language) as unknown as WeekLocale).getWeekInfo().firstDay % 7,
     openSettings: () =>
       showNote({
         title: "On a phone, this opens Settings.",

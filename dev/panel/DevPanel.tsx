@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { services } from "@/lib/services";
+import { ScheduledReminders } from "./ScheduledReminders";
 
 export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => (
   <SafeAreaProvider>
@@ -13,6 +14,7 @@ export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => 
         title="Open the inbox"
         onPress={() => Linking.openURL(`${services.apiUrl}/dev/inbox`)}
       />
+      <ScheduledReminders onOpen={onClose} />
     </Sheet>
   </SafeAreaProvider>
 );

@@ -7,8 +7,13 @@ import { useSignedInLife } from "@/hooks/useSignedInLife";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { BreathsScreen } from "./breaths";
+import { CalendarScreen } from "./calendar";
+import { CareItemScreen } from "./care-item";
 import { CreditsScreen } from "./credits";
 import { DogFormScreen } from "./dog-form";
+import { NotificationTimesScreen } from "./notification-times";
+import { PastRecapScreen } from "./past-recap";
+import { RecapScreen } from "./recap";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { TaskScreen } from "./task";
@@ -36,6 +41,8 @@ const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Today: TodayScreen,
+    Calendar: onDemand(() => CalendarScreen),
+    Recap: onDemand(() => RecapScreen),
     Settings: onDemand(() => SettingsScreen),
   },
 });
@@ -57,6 +64,9 @@ const Stack = createNativeStackNavigator({
         DogForm: onDemand(() => DogFormScreen),
         Task: onDemand(() => TaskScreen),
         Breaths: onDemand(() => BreathsScreen),
+        CareItem: onDemand(() => CareItemScreen),
+        PastRecap: onDemand(() => PastRecapScreen),
+        NotificationTimes: onDemand(() => NotificationTimesScreen),
         Credits: onDemand(() => CreditsScreen),
       },
     },

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useRecords } from "@/stores/records";
 import { useSession } from "@/stores/session";
 import { startUpkeep } from "@/stores/upkeep";
+import { useReminderTaps } from "./useReminderTaps";
 
 /** Leads an owner who has just signed in, and turns out to have no dog, to Add Dog. */
 function useFirstScreen(): void {
@@ -22,4 +23,5 @@ export function useSignedInLife(): void {
   const account = useRecords((records) => records.account);
   useEffect(() => (account ? startUpkeep(account) : undefined), [account]);
   useFirstScreen();
+  useReminderTaps();
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { type Notifier } from "./notifier";
 
 export interface Keystore {
   read(): Promise<string | null>;
@@ -30,7 +31,10 @@ export interface Services {
   apiUrl: string;
   keystore: Keystore;
   photoFiles: PhotoFiles;
+  notifier: Notifier;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  /** 0 is Sunday. */
+  firstWeekday(): number;
   openSettings(): void;
 }
 

@@ -3,6 +3,7 @@ import {
   logMeasurement,
   planDay,
   remove,
+  shortTitle,
   tickNote,
   tickTask,
   type Day,
@@ -34,9 +35,8 @@ export function tick(
   const replaced = myDeeds(file, task.completions).map((completion) =>
     remove("completion", completion),
   );
-  const name = task.template ? task.title.split(",")[0] : task.title;
   return saveDeed([...replaced, ...tickTask(task, day, actNow(), value)], {
-    title: `${name}: done.`,
+    title: `${shortTitle(task)}: done.`,
     text: tickNote(file.dog, categoryOf(task), (noteTurn += 1)),
   });
 }

@@ -10,6 +10,9 @@ import { cancelPhoto, queuePhoto, type WaitingPhoto } from "@/lib/sync/photos";
 import { currentAccount, reloadRecords, useRecords } from "./records";
 import { syncNow } from "./sync";
 
+/** What follows a change waits this long, so that the change is on the screen first. */
+export const AFTER_PAINT_MS = 100;
+
 export const NOT_SAVED = {
   title: "That wasn’t saved.",
   text: "Your phone’s storage may be full. Free some space and try again.",
@@ -52,7 +55,7 @@ export const save = (
       await alsoWrite?.(sql);
     });
     await reloadRecords(account);
-    setTimeout(syncNow);
+    setTimeout(syncNow, AFTER_PAINT_MS);
   });
 
 /** A picked photo's address, null to take the photo away, or undefined to leave it. */

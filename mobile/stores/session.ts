@@ -8,6 +8,7 @@ import { localUnits } from "@/lib/format";
 import { services } from "@/lib/services";
 import { finishTour, forgetOwnerPreferences, usePreferences } from "./preferences";
 import { currentAccount, reloadRecords, useRecords, type Account } from "./records";
+import { clearReminders } from "./reminders";
 import { saveSettings } from "./saving";
 import { startSyncing, stopSyncing } from "./sync";
 
@@ -60,6 +61,7 @@ export async function clearPhone(): Promise<void> {
     deleteOwnerDatabase(account.ownerKey),
     services.photoFiles.removeFolder(account.ownerKey),
     Image.clearDiskCache(),
+    clearReminders(),
   ]);
 }
 

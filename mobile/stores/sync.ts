@@ -14,6 +14,7 @@ interface SyncState {
   isOffline: boolean;
 }
 
+/** Set each time that a sync ends, well or not. */
 export const useSync = create<SyncState>(() => ({ hasTried: false, isOffline: false }));
 
 let workers: { records: Worker; photos: Worker } | null = null;
@@ -40,7 +41,7 @@ export function startSyncing(account: Account, onRejected: (status: 401 | 410) =
         await reloadRecords(account);
         await removeSpentFiles(photoContext);
       }
-      useSync.setState({ hasTried: true, isOffline: false });
+      if (!again) useSync.setState({ hasTried: true, isOffline: false });
       return again;
     },
     (error) => {

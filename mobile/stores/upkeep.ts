@@ -2,21 +2,30 @@ import { rebuildRoutine } from "@wagday/core";
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import { forgetFormats } from "@/lib/format";
+import { newId } from "@/lib/now";
+import { updateRecaps } from "@/lib/recaps";
+import { createWorker } from "@/lib/sync/worker";
 import { advanceClock, useClock } from "./clock";
-import { isCurrent, useRecords, type Account } from "./records";
-import { save } from "./saving";
-import { syncNow } from "./sync";
+import { reloadRecords, useRecords, type Account } from "./records";
+import { refreshReminders } from "./reminders";
+import { AFTER_PAINT_MS, save } from "./saving";
+import { syncNow, useSync } from "./sync";
 
 const MINUTE_MS = 60_000;
 
-/** Syncs if it can, then makes the records that any phone would make for today. */
-export async function catchUp(account: Account): Promise<void> {
-  await syncNow();
-  if (!isCurrent(account)) return;
+/** Makes the records that any phone would make: the tasks that newly fit, and past recaps. */
+async function generateRecords(account: Account): Promise<boolean> {
+  const today = useClock.getState().day;
   const { files, arrivingDogIds } = useRecords.getState();
   const whole = files.filter(({ dog }) => !arrivingDogIds.includes(dog.id));
-  const changes = whole.flatMap((file) => rebuildRoutine(file, useClock.getState().day));
-  if (changes.length > 0) await save(changes);
+  const tasks = whole.flatMap((file) => rebuildRoutine(file, today));
+  if (tasks.length > 0) await save(tasks);
+
+  if (await updateRecaps(account.db, { today, newId, isSynced: !useSync.getState().isOffline })) {
+    await reloadRecords(account);
+    void syncNow();
+  }
+  return false;
 }
 
 function tickEachMinute(): () => void {
@@ -31,23 +40,27 @@ function tickEachMinute(): () => void {
 
 /** Keeps the phone current at launch, on resume, at midnight and when the network returns. */
 export function startUpkeep(account: Account): () => void {
+  function catchUp(): void {
+    void syncNow();
+    void refreshReminders();
+  }
   const resume = AppState.addEventListener("change", (state) => {
     if (state !== "active") return;
     forgetFormats();
     advanceClock();
-    void catchUp(account);
+    catchUp();
   });
-  const network = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) void catchUp(account);
-  });
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && syncNow());
+  const generator = createWorker(() => generateRecords(account));
   const stops = [
     () => resume.remove(),
     () => network.remove(),
+    generator.stop,
     tickEachMinute(),
-    useClock.subscribe((clock, before) => {
-      if (clock.day !== before.day) void catchUp(account);
-    }),
+    useClock.subscribe((clock, before) => clock.day !== before.day && catchUp()),
+    useSync.subscribe(({ hasTried }) => hasTried && generator.run()),
+    useRecords.subscribe(() => setTimeout(refreshReminders, AFTER_PAINT_MS)),
   ];
-  void catchUp(account);
+  catchUp();
   return () => stops.forEach((stop) => stop());
 }

@@ -79,8 +79,9 @@ export class Phone {
     await this.pickBreed(breed);
   }
 
-  async saveDog() {
+  async saveDog(without = []) {
     await this.tap(/^Save /);
+    for (const idea of without) await this.find("switch", idea).click();
     await this.confirmIdeas();
   }
 
@@ -89,15 +90,38 @@ export class Phone {
     await this.sees(/\d+ of \d+ done/);
   }
 
-  async startWithDog(dog) {
+  async startWithDog(dog, without) {
     const email = await this.signIn();
     await this.fillDog(dog);
-    await this.saveDog();
+    await this.saveDog(without);
     return email;
   }
 
   async editDog(name = "Maple") {
     await this.tap(`${name}’s profile`);
+  }
+
+  /** Does something in the dev panel. */
+  async inPanel(work) {
+    await this.tap("Dev panel");
+    const result = await work();
+    await this.tap("Close");
+    return result;
+  }
+
+  /** Expects how many scheduled reminders match, as "title. body. day time". */
+  hasReminders = (pattern, count) =>
+    this.inPanel(async () => {
+      await this.sees(/reminders? scheduled/);
+      await expect(
+        this.page.getByRole("dialog").getByRole("button", { name: pattern }),
+      ).toHaveCount(count);
+    });
+
+  /** Starts the app afresh on another day. */
+  async reopenOn(day, time = "09:30") {
+    await this.page.clock.setSystemTime(`${day}T${time}:00Z`);
+    await this.page.reload();
   }
 
   async pickPhoto(via, buffer) {

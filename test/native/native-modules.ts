@@ -41,9 +41,11 @@ jest.mock("expo-secure-store", () => {
   };
 });
 jest.mock("expo-localization", () => ({
+  Weekday: { SUNDAY: 1, MONDAY: 2 },
   getLocales: () => [{ languageTag: "en-US", measurementSystem: "us" }],
   getCalendars: jest.fn(() => [
     { timeZone: "America/New_York", uses24hourClock: false, firstWeekday: 1 },
   ]),
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock("expo-notifications", () => jest.requireActual("./expo-notifications"));

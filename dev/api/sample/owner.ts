@@ -4,6 +4,7 @@ import { users } from "../../../api/db/schema";
 import { saveSettings } from "../../../api/services/owners";
 import type { Ports } from "../../../api/services/ports";
 import { startSession } from "../../../api/services/sign-in";
+import { careHistory } from "./care";
 import { sampleDog } from "./dogs";
 import { routineHistory } from "./history";
 import { storeDog } from "./store";
@@ -31,6 +32,6 @@ export async function ensureSampleOwner(
   const days = daysFrom(addedOn, plusDays(today, -1));
   for (let index = 0; index < size.dogs; index += 1) {
     const dog = sampleDog(index, addedOn, today);
-    await storeDog(db, user.id, routineHistory(dog, days, today));
+    await storeDog(db, user.id, [...routineHistory(dog, days, today), ...careHistory(dog, today)]);
   }
 }

@@ -1,6 +1,8 @@
 import {
+  addCare,
   changeTask,
   PRONOUNS,
+  suggestedCare,
   suggestedTasks,
   taskWriter,
   type Change,
@@ -14,7 +16,9 @@ import { StripedRow } from "@/components/StripedRow";
 import { stripeOf } from "@/components/task/stripes";
 import { Toggle } from "@/components/Toggle";
 import { SPACE } from "@/constants/theme";
+import { actNow } from "@/lib/now";
 import { useToday } from "@/stores/clock";
+import { askToRemind } from "@/stores/reminders";
 
 interface Props {
   /** The dog as it will be once saved. */
@@ -37,6 +41,8 @@ export function SuggestionsSheet({
   const today = useToday();
   const [switched, setSwitched] = useState<Record<string, boolean>>({});
   const tasks = suggestedTasks(file, today);
+  // On an edit these start switched off: the owner may have turned them down before.
+  const care = suggestedCare(file, today);
   const write = taskWriter(dog, today);
 
   const switchFor = (key: string, label: string, initial: boolean): ReactElement => (
@@ -46,10 +52,17 @@ export function SuggestionsSheet({
       onChange={(on) => setSwitched({ ...switched, [key]: on })}
     />
   );
-  const choices = (): Change[] =>
-    tasks
-      .filter(({ id }) => id in switched)
-      .flatMap((task) => changeTask(file, task, { enabled: switched[task.id] }, today));
+
+  async function confirm(): Promise<void> {
+    const chosenCare = care.filter(({ details }) => switched[details.type] ?? isNew);
+    await onConfirm([
+      ...tasks
+        .filter(({ id }) => id in switched)
+        .flatMap((task) => changeTask(file, task, { enabled: switched[task.id] }, today)),
+      ...chosenCare.map(({ details }) => addCare(dog.id, details, actNow())),
+    ]);
+    if (chosenCare.length > 0) await askToRemind();
+  }
 
   return (
     <Sheet
@@ -62,12 +75,7 @@ export function SuggestionsSheet({
       }
       closeLabel="Back to details"
       onClose={onClose}
-      actions={
-        <Button
-          label={`${isNew ? "Build" : "Update"} ${his} routine`}
-          onPress={() => onConfirm(choices())}
-        />
-      }
+      actions={<Button label={`${isNew ? "Build" : "Update"} ${his} routine`} onPress={confirm} />}
     >
       <View style={styles.ideas}>
         {tasks.map((task) => {
@@ -78,6 +86,17 @@ export function SuggestionsSheet({
             </StripedRow>
           );
         })}
+        {care.map(({ details: { type, title }, why }) => (
+          <StripedRow
+            key={type}
+            stripe="action"
+            title={title}
+            chip={{ text: "Calendar", tone: "info" }}
+            detail={why}
+          >
+            {switchFor(type, title, isNew)}
+          </StripedRow>
+        ))}
       </View>
     </Sheet>
   );

@@ -1,4 +1,5 @@
-import { WEIGHT_UNITS } from "@wagday/core";
+import { useNavigation } from "@react-navigation/native";
+import { SLOTS, WEIGHT_UNITS } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
@@ -7,6 +8,7 @@ import { Row } from "@/components/Layout";
 import { Divided, ListRow } from "@/components/ListRow";
 import { Segments } from "@/components/Segments";
 import { Text } from "@/components/Text";
+import { formatClock } from "@/lib/format";
 import { useUser } from "@/stores/records";
 import { saveSettings } from "@/stores/saving";
 import { NameSheet } from "./NameSheet";
@@ -14,6 +16,10 @@ import { NameSheet } from "./NameSheet";
 export function PreferencesCard(): ReactElement {
   const user = useUser();
   const [isNaming, setNaming] = useState(false);
+  const navigation = useNavigation();
+  const { quietHoursStart: start, quietHoursEnd: end } = user;
+  const nudges = SLOTS.filter((slot) => user[`${slot}Nudge`]).length;
+  const openTimes = (): void => navigation.navigate("NotificationTimes");
   return (
     <Card icon="tune-variant" label="Preferences">
       <Divided>
@@ -22,6 +28,18 @@ export function PreferencesCard(): ReactElement {
           title="Your name"
           value={user.name || "Not set"}
           onPress={() => setNaming(true)}
+        />
+        <ListRow
+          icon="bell-outline"
+          title="Notification times"
+          value={nudges > 0 ? `${nudges} a day` : undefined}
+          onPress={openTimes}
+        />
+        <ListRow
+          icon="weather-night"
+          title="Quiet hours"
+          value={start === end ? "None" : `${formatClock(start)} to ${formatClock(end)}`}
+          onPress={openTimes}
         />
         <Row gap={10} style={styles.units}>
           <Icon name="scale-bathroom" size={22} color="textSoft" />

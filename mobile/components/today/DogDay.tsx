@@ -1,6 +1,16 @@
-import { daysBetween, planDay, plusDays, SLOTS, type DogFile } from "@wagday/core";
+import {
+  careCalendar,
+  daysBetween,
+  planDay,
+  plusDays,
+  slotOf,
+  SLOTS,
+  type DogFile,
+} from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/Button";
+import { CareRow } from "@/components/care/CareRow";
+import { RemindersOff } from "@/components/care/RemindersOff";
 import { OwnTaskSheet } from "@/components/task/OwnTaskSheet";
 import { useToday } from "@/stores/clock";
 import { DayHeading } from "./DayHeading";
@@ -30,6 +40,15 @@ export function DogDay({ file }: { file: DogFile }): ReactElement {
           },
         ],
   );
+  for (const entry of careCalendar(file, today)(day)) {
+    if (entry.state !== "done" && day !== today) continue;
+    const row = <CareRow key={entry.item.id} file={file} entry={entry} />;
+    entries.push({
+      slot: slotOf(entry.item.time),
+      state: entry.state === "done" ? "done" : "open",
+      row,
+    });
+  }
 
   return (
     <>
@@ -41,6 +60,7 @@ export function DogDay({ file }: { file: DogFile }): ReactElement {
         {...tally(entries)}
       />
       <SyncStatus />
+      <RemindersOff onlyIfUnasked />
       <DogNews file={file} />
       {SLOTS.map((slot) => (
         <SlotCard key={slot} slot={slot} entries={entries.filter((entry) => entry.slot === slot)} />

@@ -1,4 +1,12 @@
-import { emptyFile, type Day, type Dog, type DogFile, type Kind } from "@wagday/core";
+import {
+  emptyFile,
+  firstDayOf,
+  lastDayOf,
+  type Dog,
+  type DogFile,
+  type Kind,
+  type Month,
+} from "@wagday/core";
 import { selectJson, type Sql } from "./local-db";
 
 export type RecordRow = [dogId: string, kind: Kind, id: string, fields: object];
@@ -6,13 +14,13 @@ export type RecordRow = [dogId: string, kind: Kind, id: string, fields: object];
 const AS_ROWS = "json_group_array(json_array(dog_id, kind, id, json(fields)))";
 
 /** Kinds that bear on every day before their own: an ended task, or a revision. */
-const LASTING = "'routineTask', 'dogRevision', 'taskRevision'";
-const DAILY = "'completion', 'skip', 'measurement'";
+const LASTING = "'routineTask', 'dogRevision', 'taskRevision', 'careItem', 'careRevision'";
 
-/** For each task in `chosen`, and each dog's weight, the last entry before the day `?1`. */
+/** For each task and care item in `chosen`, and each dog's weight, the last entry before the day `?1`. */
 const LAST_BEFORE = `
   SELECT log.* FROM (
     SELECT dog_id, 'completion' AS kind, id AS subject FROM chosen WHERE kind = 'routineTask'
+    UNION ALL SELECT dog_id, 'careLog', id FROM chosen WHERE kind = 'careItem'
     UNION ALL SELECT dog_id, 'measurement', 'weight' FROM chosen WHERE kind = 'dog'
   ) AS wanted CROSS JOIN records AS log USING (dog_id, kind, subject)
   WHERE log.day = (
@@ -42,17 +50,24 @@ export function toDogFiles(rows: RecordRow[]): DogFile[] {
   return [...files.values()];
 }
 
-/** What one dog's days from `first` to `last` depend on. */
-export async function readDogFile(
+/** The dogs' standing records, with those of `kinds` that bear on the days of `month`. */
+export async function readMonth(
   sql: Sql,
-  dogId: string,
-  first: Day,
-  last: Day,
-): Promise<DogFile | undefined> {
-  const ofDog = "SELECT * FROM records INDEXED BY records_by_kind WHERE dog_id = ?3";
+  dogIds: string[],
+  month: Month,
+  kinds: Kind[],
+): Promise<DogFile[]> {
+  const ofDogs = "dog_id IN (SELECT value FROM json_each(?3))";
+  const ofKinds = `SELECT * FROM records INDEXED BY records_by_kind WHERE ${ofDogs} AND kind IN`;
   const query = rowsOf(`
-    ${STANDING} AND dog_id = ?3
-    UNION ALL ${ofDog} AND kind IN (${LASTING}) AND day >= ?1
-    UNION ALL ${ofDog} AND kind IN (${DAILY}) AND day BETWEEN ?1 AND ?2`);
-  return toDogFiles(await selectJson(sql, query, [first, last, dogId]))[0];
+    ${STANDING} AND ${ofDogs}
+    UNION ALL ${ofKinds} (${LASTING}) AND day >= ?1
+    UNION ALL ${ofKinds} (SELECT value FROM json_each(?4)) AND day BETWEEN ?1 AND ?2`);
+  const params = [
+    firstDayOf(month),
+    lastDayOf(month),
+    JSON.stringify(dogIds),
+    JSON.stringify(kinds),
+  ];
+  return toDogFiles(await selectJson(sql, query, params));
 }

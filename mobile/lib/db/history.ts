@@ -4,6 +4,7 @@ import { selectJson, type Sql } from "./local-db";
 interface Filter {
   /** A task, care item or medicine id, a scan area or a kind of measurement. */
   subject?: string;
+  before?: Day;
   limit?: number;
 }
 
@@ -12,15 +13,15 @@ export const readHistory = <K extends ListedKind>(
   sql: Sql,
   dogId: string,
   kind: K,
-  { subject, limit = -1 }: Filter = {},
+  { subject, before = "9999", limit = -1 }: Filter = {},
 ): Promise<Stored<K>[]> =>
   selectJson(
     sql,
     `SELECT json_group_array(json_set(fields, '$.id', id, '$.dogId', dog_id)) FROM (
        SELECT * FROM records
-       WHERE dog_id = ? AND kind = ? ${subject ? "AND subject = ?" : ""} AND day IS NOT NULL
+       WHERE dog_id = ? AND kind = ? ${subject ? "AND subject = ?" : ""} AND day < ?
        ORDER BY day DESC, fields ->> 'createdAt' DESC LIMIT ?)`,
-    [dogId, kind, ...(subject ? [subject] : []), limit],
+    [dogId, kind, ...(subject ? [subject] : []), before, limit],
   );
 
 /** The days with a tick, back from `today` to the first gap. It reads one index entry a day. */

@@ -21,9 +21,23 @@ export const MIGRATIONS = [
   CREATE INDEX records_by_subject ON records (dog_id, kind, subject, day);
 
   CREATE TABLE outbox (seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, change TEXT NOT NULL);
-  CREATE TABLE cursors (dog_id TEXT PRIMARY KEY, version INTEGER NOT NULL, more INTEGER NOT NULL);
   CREATE TABLE server (id INTEGER PRIMARY KEY CHECK (id = 1), epoch TEXT NOT NULL);
   CREATE TABLE refusals (change_id TEXT PRIMARY KEY, reason TEXT NOT NULL);
+
+  CREATE TABLE cursors (
+    dog_id TEXT PRIMARY KEY,
+    version INTEGER NOT NULL DEFAULT 0,
+    more INTEGER NOT NULL DEFAULT 0,
+    -- The recaps before this day are known to be right. Any write to an earlier day moves it back.
+    recaps_until TEXT NOT NULL DEFAULT ''
+  );
+  CREATE TRIGGER doubt_recaps BEFORE INSERT ON records BEGIN
+    UPDATE cursors SET recaps_until = touched.day FROM (
+      SELECT coalesce(new.day, (
+        SELECT day FROM records WHERE (dog_id, kind, id) = (new.dog_id, new.kind, new.id)
+      )) AS day
+    ) AS touched WHERE dog_id = new.dog_id AND recaps_until > touched.day;
+  END;
 
   -- Photos whose reference the server has not yet accepted.
   CREATE TABLE photos (

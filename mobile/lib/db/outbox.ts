@@ -26,7 +26,8 @@ export async function layOver(sql: Sql, change: Change): Promise<void> {
     return;
   }
   if (kind === "dog" && op === "delete") return dropDog(sql, dogId);
-  if (kind === "dog") await sql.runAsync("INSERT OR IGNORE INTO cursors VALUES (?, 0, 0)", [dogId]);
+  if (kind === "dog")
+    await sql.runAsync("INSERT OR IGNORE INTO cursors (dog_id) VALUES (?)", [dogId]);
   await sql.runAsync(
     `INSERT OR ${op === "create" ? "IGNORE" : "REPLACE"} INTO records
      SELECT dog_id, ?2, ?3, ?4 FROM cursors WHERE dog_id = ?1`,

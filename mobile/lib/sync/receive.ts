@@ -14,7 +14,8 @@ async function storePage(sql: Sql, { id, version, more, records }: DogPage): Pro
     );
   }
   await sql.runAsync(
-    "INSERT INTO cursors VALUES (?1, ?2, ?3) ON CONFLICT DO UPDATE SET version = ?2, more = ?3",
+    `INSERT INTO cursors (dog_id, version, more) VALUES (?1, ?2, ?3)
+     ON CONFLICT DO UPDATE SET version = ?2, more = ?3`,
     [id, version, Number(more)],
   );
 }

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { DogSwitcher } from "@/components/dog/DogSwitcher";
+import { NoDog } from "@/components/dog/NoDog";
+import { DogRecaps } from "@/components/recap/DogRecaps";
+import { Screen } from "@/components/Screen";
+import { useSelectedDog } from "@/hooks/useDog";
+
+export function RecapScreen(): ReactElement {
+  const file = useSelectedDog();
+  return (
+    <Screen underTabBar header={<DogSwitcher />}>
+      {file ? (
+        <DogRecaps dog={file.dog} />
+      ) : (
+        <NoDog title="Add your dog to see your months together." />
+      )}
+    </Screen>
+  );
+}

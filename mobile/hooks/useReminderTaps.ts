@@ -1,0 +1,34 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { currentCare, type DogFile, type ReminderTarget } from "@wagday/core";
+import { useEffect } from "react";
+import type { ReminderTap } from "@/lib/notifier";
+import { now } from "@/lib/now";
+import { services } from "@/lib/services";
+import { markCareDone } from "@/stores/care";
+import { selectDog } from "@/stores/preferences";
+import { useRecords } from "@/stores/records";
+
+const fileOf = (dogId?: string): DogFile | undefined =>
+  useRecords.getState().files.find(({ dog }) => dog.id === dogId);
+
+/** A reminder for something that has been dealt with since marks nothing. */
+async function markDone(file: DogFile, target: ReminderTarget): Promise<void> {
+  const status = currentCare(file).find(({ item }) => item.id === target.careItemId);
+  if (status?.nextDue === target.due) await markCareDone(file, status.item, now().day);
+}
+
+/** Opens what a tapped reminder is about. */
+export function useReminderTaps(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    async function open({ target, isDone }: ReminderTap): Promise<void> {
+      const file = fileOf(target?.dogId);
+      if (!target || !file)
+        return navigation.dispatch(StackActions.popTo("Tabs", { screen: "Today" }));
+      if (isDone) await markDone(file, target);
+      selectDog(target.dogId);
+      navigation.navigate("CareItem", target);
+    }
+    return services.notifier.onTap(open);
+  }, [navigation]);
+}
