@@ -12,6 +12,7 @@ import { authRoutes } from "./routes/auth";
 import { linkRoutes } from "./routes/links";
 import { mediaRoutes } from "./routes/media";
 import { sendProblem } from "./routes/problems";
+import { scanRoutes } from "./routes/scans";
 import { statusRoutes } from "./routes/status";
 import { syncRoutes } from "./routes/sync";
 import type { Ports } from "./services/ports";
@@ -19,7 +20,7 @@ import { Problem } from "./services/problem";
 import { authenticate } from "./services/sessions";
 
 const OPEN_ROUTES = [authRoutes, linkRoutes, statusRoutes];
-const SIGNED_IN_ROUTES = [accountRoutes, mediaRoutes, syncRoutes];
+const SIGNED_IN_ROUTES = [accountRoutes, mediaRoutes, scanRoutes, syncRoutes];
 
 export type HttpOptions = Pick<FastifyServerOptions, "logger" | "trustProxy">;
 

@@ -2,6 +2,7 @@ import { APP_SCHEME } from "@wagday/core";
 import type { FastifyRequest } from "fastify";
 import { diskPhotoFolder } from "./adapters/disk-photo-folder";
 import { smtpMailer } from "./adapters/smtp-mailer";
+import { configuredAnalyzer } from "./adapters/vision-analyzer";
 import { buildApp } from "./app";
 import { connect, migrateDatabase } from "./db/connection";
 import { sweep } from "./services/housekeeping";
@@ -15,6 +16,7 @@ const ports: Ports = {
   db: connect(settings.DATABASE_URL),
   mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   photoFolder: await diskPhotoFolder(settings.MEDIA_DIR),
+  analyzer: configuredAnalyzer(settings),
   publicUrl: settings.PUBLIC_URL,
   appLinks: {
     appUrl: `${APP_SCHEME}://`,

@@ -5,6 +5,13 @@ const address = (protocol: RegExp, example: string): z.ZodURL =>
 
 const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
+const vision = z.object({
+  VISION_URL: address(/^https?$/, "http://localhost:11434/v1").optional(),
+  VISION_MODEL: z.string().default("qwen3.5:4b"),
+  VISION_API_KEY: z.string().optional(),
+  VISION_CONCURRENCY: z.coerce.number("must be a whole number, 1 or more").int().min(1).default(2),
+});
+
 const schema = z.object({
   DATABASE_URL: z.string("is missing"),
   PUBLIC_URL: address(/^https?$/, "https://api.example.com").transform((url) =>
@@ -19,16 +26,21 @@ const schema = z.object({
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_SHA256: list.default([]),
+  ...vision.shape,
 });
 
 export type Settings = z.output<typeof schema>;
+export type VisionSettings = z.output<typeof vision>;
 
 /** Ends the process with one line that names every setting that is missing or wrong. */
-export function readSettings(env: NodeJS.ProcessEnv): Settings {
+function read<T>(settings: z.ZodType<T>, env: NodeJS.ProcessEnv): T {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = schema.safeParse(Object.fromEntries(given));
+  const result = settings.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => `${path.join(".")} ${message}`);
   console.error(`Wagday can't start: ${faults.join("; ")}.`);
   process.exit(1);
 }
+
+export const readSettings = (env: NodeJS.ProcessEnv): Settings => read(schema, env);
+export const readVisionSettings = (env: NodeJS.ProcessEnv): VisionSettings => read(vision, env);

@@ -19,4 +19,5 @@ export const RECORD_TABLES: Record<Kind, RecordTable> = {
   careRevision: schema.careRevisions,
   careLog: schema.careLogs,
   recap: schema.recaps,
+  scan: schema.scans,
 } satisfies { [K in Kind]: Record<keyof Fields<K>, PgColumn> };

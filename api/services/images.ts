@@ -4,6 +4,9 @@ import { Problem } from "./problem";
 
 const MOST_PIXELS = 50_000_000;
 const THUMBNAIL_PIXELS = 240;
+// Grey levels, of 255. Both are low on purpose: a doubtful photo is the model's to judge.
+const DIMMEST_HIGHLIGHT = 20;
+const LEAST_CONTRAST = 6;
 
 // libvips can also open SVG, TIFF and more. Owners' uploads get only the photo decoders.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -34,6 +37,14 @@ export async function toCleanJpeg(upload: Buffer): Promise<Buffer> {
   } catch (error) {
     throw whyUnreadable(upload, error as Error);
   }
+}
+
+/** Goes by the highlights, not the average: a black coat in daylight is dark, but it shines. */
+export async function isDarkOrBlank(jpeg: Buffer): Promise<boolean> {
+  const small = sharp(jpeg).resize(160, 160, { fit: "inside" });
+  const greys = (await small.greyscale().raw().toBuffer()).sort();
+  const highlight = greys[Math.floor(greys.length * 0.999)]!;
+  return highlight < DIMMEST_HIGHLIGHT || greys.at(-1)! - greys[0]! < LEAST_CONTRAST;
 }
 
 export const toThumbnail = (jpeg: Buffer): Promise<Buffer> =>

@@ -1,3 +1,4 @@
+import type { ScanArea } from "@wagday/core";
 import type { Database } from "../db/connection";
 
 export interface Mail {
@@ -18,6 +19,13 @@ export interface PhotoFolder {
   remove(id: string): Promise<void>;
 }
 
+export interface Analyzer {
+  /** Shown with each of its results. */
+  notice?: string;
+  /** Should give a `Sighting`. The caller checks, since a model can answer anything. */
+  look(area: ScanArea, jpeg: Buffer, cancelled?: AbortSignal): Promise<unknown>;
+}
+
 /** What lets a phone open this server's https links in the app. */
 export interface AppLinks {
   /** What a path is appended to, to open it in the app: `wagday://`. */
@@ -31,6 +39,8 @@ export interface Ports {
   db: Database;
   mailer: Mailer;
   photoFolder: PhotoFolder;
+  /** Without one, scans are unavailable. */
+  analyzer?: Analyzer;
   /** Without a trailing slash. */
   publicUrl: string;
   appLinks: AppLinks;

@@ -29,6 +29,16 @@ export const ALLOWANCES = {
     duration: DAY,
     detail: `Wagday takes up to ${LIMITS.uploadsPerDay} photos a day. Try again tomorrow.`,
   },
+  scans: {
+    points: LIMITS.scansPerDay,
+    duration: DAY,
+    detail: `Wagday runs up to ${LIMITS.scansPerDay} scans a day. Try again tomorrow, or phone your vet if you’re worried.`,
+  },
+  scanReports: {
+    points: LIMITS.scansPerDay,
+    duration: DAY,
+    detail: `Wagday takes up to ${LIMITS.scansPerDay} reports a day. Try again tomorrow.`,
+  },
 };
 
 type Allowance = keyof typeof ALLOWANCES;
@@ -67,7 +77,7 @@ export async function spendOn<T>(
   try {
     return await work();
   } catch (error) {
-    if (error instanceof Problem && error.status === 503) {
+    if (error instanceof Problem && error.status >= 500) {
       await limiter(db, allowance).reward(fingerprint(who));
     }
     throw error;

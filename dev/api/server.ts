@@ -5,7 +5,8 @@ import { smtpMailer } from "../../api/adapters/smtp-mailer";
 import { buildApp } from "../../api/app";
 import { connect, migrateDatabase } from "../../api/db/connection";
 import type { Api } from "../../api/routes/api";
-import type { Ports } from "../../api/services/ports";
+import type { Analyzer, Ports } from "../../api/services/ports";
+import { analyzerRoutes, sampleAnalyzer } from "./analyzers";
 import { openInbox, type Inbox, type ReceivedMail } from "./inbox";
 import { devRoutes } from "./routes";
 
@@ -19,6 +20,8 @@ export interface DevApiOptions {
   /** Where links open the app. By default, the web build that this server serves. */
   appUrl?: string;
   webBuild?: string;
+  /** Scans give sample results, when left out. */
+  analyzer?: Analyzer;
   onMail?: (mail: ReceivedMail) => void;
 }
 
@@ -48,6 +51,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     db: connect(options.databaseUrl),
     mailer: smtpMailer(inbox.smtpUrl, "Wagday <hello@wagday.example>"),
     photoFolder: await diskPhotoFolder(options.mediaDir),
+    analyzer: options.analyzer ?? sampleAnalyzer,
     publicUrl: "",
     appLinks: { appUrl: options.appUrl ?? "/#/", androidCertFingerprints: [] },
   };
@@ -59,6 +63,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     methods: ["GET", "POST", "DELETE"],
   });
   devRoutes(api, ports, inbox);
+  if (!options.analyzer) analyzerRoutes(api);
   if (options.webBuild) serveWebBuild(api, options.webBuild);
   ports.publicUrl = await api.listen({
     host: options.host ?? "127.0.0.1",

@@ -96,6 +96,10 @@ CREATE TABLE "dog_profiles" (
 	"kcal_per_kg" double precision,
 	"daily_food" json,
 	"special_diet" boolean NOT NULL,
+	"vet_name" text,
+	"vet_phone" text,
+	"out_of_hours_phone" text,
+	"poison_phone" text,
 	CONSTRAINT "dog_profiles_dog_id_id_pk" PRIMARY KEY("dog_id","id")
 );
 --> statement-breakpoint
@@ -215,6 +219,29 @@ CREATE TABLE "task_revisions" (
 	CONSTRAINT "task_revisions_dog_id_id_pk" PRIMARY KEY("dog_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "scan_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"area" text NOT NULL,
+	"result" json NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scans" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"area" text NOT NULL,
+	"photo_uri" text,
+	"status" text NOT NULL,
+	"result" json,
+	"created_at" timestamptz NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "scans_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "applied_changes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -260,6 +287,9 @@ ALTER TABLE "recaps" ADD CONSTRAINT "recaps_dog_id_dogs_id_fk" FOREIGN KEY ("dog
 ALTER TABLE "routine_tasks" ADD CONSTRAINT "routine_tasks_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "skips" ADD CONSTRAINT "skips_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_revisions" ADD CONSTRAINT "task_revisions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_reports" ADD CONSTRAINT "scan_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_reports" ADD CONSTRAINT "scan_reports_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_records" ADD CONSTRAINT "deleted_records_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_proofs_email_index" ON "email_proofs" USING btree ("email");--> statement-breakpoint
@@ -279,4 +309,7 @@ CREATE INDEX "recaps_dog_id_version_index" ON "recaps" USING btree ("dog_id","ve
 CREATE INDEX "routine_tasks_dog_id_version_index" ON "routine_tasks" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "skips_dog_id_version_index" ON "skips" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "task_revisions_dog_id_version_index" ON "task_revisions" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "scan_reports_user_id_index" ON "scan_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "scan_reports_dog_id_index" ON "scan_reports" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "scans_dog_id_version_index" ON "scans" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "deleted_records_dog_id_version_index" ON "deleted_records" USING btree ("dog_id","version");

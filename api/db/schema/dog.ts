@@ -39,6 +39,10 @@ export const dogProfiles = pgTable(
     kcalPerKg: doublePrecision(),
     dailyFood: json(),
     specialDiet: boolean().notNull(),
+    vetName: text(),
+    vetPhone: text(),
+    outOfHoursPhone: text(),
+    poisonPhone: text(),
   },
   recordKeys,
 );

@@ -44,7 +44,7 @@ const parseEdit = (schema: z.ZodObject, sent: Values): Values =>
 function withDates(kind: Kind, sent: Values): Values {
   const createdAt = instantNow();
   const happenedAt = sent.doneAt ?? sent.createdAt ?? createdAt;
-  const takesDay = kind === "careLog" && typeof happenedAt === "string";
+  const takesDay = (kind === "careLog" || kind === "scan") && typeof happenedAt === "string";
   return {
     createdAt,
     addedOn: createdAt.slice(0, 10),
