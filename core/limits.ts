@@ -26,6 +26,7 @@ export const LIMITS = {
   photoBytes: 2 * 1024 * 1024,
   photoPixels: 1280,
   uploadsPerDay: 200,
+  scansPerDay: 50,
   linksPerHour: 5,
   linkMinutes: 15,
   codeLength: 6,

@@ -14,6 +14,8 @@ export type Completion = Stored<"completion">;
 export type Measurement = Stored<"measurement">;
 export type CareItem = Stored<"careItem">;
 export type CareLog = Stored<"careLog">;
+export type Scan = Stored<"scan">;
+export type ScanResult = z.output<typeof schemas.scanResult>;
 
 export type User = z.output<typeof schemas.user>;
 export type UserSettings = z.output<typeof schemas.userSettings>;
@@ -41,6 +43,7 @@ export const emptyFile = (dog: Dog): DogFile => ({
   careRevision: [],
   careLog: [],
   recap: [],
+  scan: [],
 });
 
 /** Stands in `by` when a phone sends someone else's record back to a restored server. */

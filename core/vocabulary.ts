@@ -27,6 +27,9 @@ export const CARE_TYPES = [
   "vet_visit",
   "custom",
 ] as const;
+export const SCAN_AREAS = ["ears", "eyes", "teeth", "coat", "paws", "skin"] as const;
+/** Lowest first. */
+export const URGENCIES = ["monitor", "consider_vet", "vet_soon"] as const;
 
 export type Size = (typeof SIZES)[number];
 export type Coat = (typeof COATS)[number];
@@ -40,3 +43,5 @@ export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export type FoodUnit = (typeof FOOD_UNITS)[number];
 export type Measure = (typeof MEASURES)[number];
 export type CareType = (typeof CARE_TYPES)[number];
+export type ScanArea = (typeof SCAN_AREAS)[number];
+export type Urgency = (typeof URGENCIES)[number];

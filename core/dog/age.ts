@@ -30,7 +30,8 @@ export function describeAge(dog: Pick<Dog, "birthDate" | "birthDateEstimated">, 
   if (weeks === 0) return "under a week";
   const about = dog.birthDateEstimated ? "about " : "";
   if (weeks < 26) return about + countOf(weeks, "week");
-  const months = Math.max(6, monthsBetween(dog.birthDate, day));
+  // A week of slack, or a dog entered today as "9 years" would be "about 8" on yesterday's page.
+  const months = Math.max(6, monthsBetween(dog.birthDate, about ? plusDays(day, 7) : day));
   return (
     about + (months < 24 ? countOf(months, "month") : countOf(Math.floor(months / 12), "year"))
   );

@@ -30,6 +30,10 @@ export const newDog = (id: string, details: DogDetails, addedOn: string): Dog =>
   kcalPerKg: null,
   dailyFood: null,
   specialDiet: false,
+  vetName: null,
+  vetPhone: null,
+  outOfHoursPhone: null,
+  poisonPhone: null,
 });
 
 const weighIn = (dogId: string, value: number, act: Act): Change =>

@@ -67,6 +67,14 @@ export function breathAdvice(perMinute: number): { title: string; text: string }
   };
 }
 
+/** A few words for a value outside the usual range. */
+export function valueFlag(type: Measure, value: number): string | undefined {
+  if (type === "breaths") return breathAdvice(value)?.title;
+  return type === "shape" && (value <= 3 || value >= 7)
+    ? "Worth asking your vet about portions."
+    : undefined;
+}
+
 export const logMeasurement = (
   dogId: string,
   logged: Pick<Fields<"measurement">, "type" | "date" | "value">,

@@ -1,4 +1,4 @@
-import { dayFromParts, plusDays, plusMonths, type Day } from "../days";
+import { dayFromParts, daysBetween, plusDays, plusMonths, type Day } from "../days";
 import { LIMITS } from "../limits";
 import { possibleNumbers, tidy, type Reading } from "./number";
 
@@ -11,11 +11,14 @@ const MONTHS =
   "january february march april may june july august september october november december".split(
     " ",
   );
-const NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
+const NUMBER_WORDS =
+  "one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty".split(
+    " ",
+  );
 const AGE_PART =
   /((?:\d+ )?\d+\/\d+|\d*[.,]?\d+)[ -]?(y(?:ears?|rs?|o)?|m(?:onths?|os?|ths?)?|w(?:eeks?|ks?)?|d(?:ays?)?)(?![a-z])/g;
 const FILLER =
-  /\b(about|around|approx|approximately|roughly|maybe|almost|nearly|old|and)\b|[~,.? -]/g;
+  /\b(about|around|approx|approximately|roughly|maybe|almost|nearly|ish|old|and)\b|[~,.? -]/g;
 const UNREADABLE = "Enter a date like 14 Jan 2025, or an age like 3 months.";
 const TOO_OLD = `That is more than ${LIMITS.ageYears} years ago. Check the year.`;
 
@@ -24,11 +27,20 @@ export function birthDateProblem(birthDate: Day, today: Day): string | null {
   return birthDate < plusMonths(today, -12 * LIMITS.ageYears) ? TOO_OLD : null;
 }
 
+/** 0 for what is no month. */
+const monthNumber = (word: string): number =>
+  /^\d\d?$/.test(word)
+    ? Number(word)
+    : MONTHS.findIndex((name) => word.length > 2 && name.startsWith(word)) + 1;
+
 function readAge(text: string, today: Day): Reading<Day> | null {
   const plain = text
-    .replace(/ and a half/, " 1/2")
-    .replace(/[a-z]+/g, (word) =>
-      String(word === "a" ? 1 : NUMBER_WORDS.indexOf(word) + 1 || word),
+    .replace(/ (years?|months?) and a half/, " 1/2 $1")
+    .replace(" and a half", " 1/2")
+    .replace("half a ", "1/2 ")
+    .replace(/[a-z]+/g, (word) => String(word === "a" ? 1 : NUMBER_WORDS.indexOf(word) + 1 || word))
+    .replace(/\b(\d\d?) ?(?:-|–|to|or) ?(\d\d?)(?= ?[a-z])/, (_, from, to) =>
+      String((Number(from) + Number(to)) / 2),
     );
   const parts = [...plain.matchAll(AGE_PART)];
   if (parts.length === 0 || plain.replace(AGE_PART, " ").replace(FILLER, "")) return null;
@@ -43,6 +55,15 @@ function readAge(text: string, today: Day): Reading<Day> | null {
   return { value: plusDays(plusMonths(today, -Math.floor(months)), -days) };
 }
 
+/** "2021" or "March 2021": the middle of it, or of as much of it as has passed. */
+function readRoughDate(text: string, today: Day): Reading<Day> | null {
+  const [, word, year] = /^(?:([a-z]+|\d\d?)[ ,./-]+)?(\d{4})$/.exec(text) ?? [];
+  const first = year && dayFromParts(Number(year), word ? monthNumber(word) : 1, 1);
+  if (!first) return null;
+  const passed = Math.max(0, daysBetween(first, today));
+  return { value: plusDays(first, Math.floor(Math.min(word ? 28 : 364, passed) / 2)) };
+}
+
 function readDate(text: string): Reading<Day> {
   const parts = text.replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, "$1").match(/\d+|[a-z]+/g) ?? [];
   const yearAt = parts.findIndex((part) => /^\d{4}$/.test(part));
@@ -51,9 +72,11 @@ function readDate(text: string): Reading<Day> {
 
   const [first = "", second = ""] = parts.filter((_, index) => index !== yearAt);
   const on = (month: string, date: string): Day | null => {
-    const named = MONTHS.findIndex((name) => month.length > 2 && name.startsWith(month)) + 1;
-    if (!/^\d\d?$/.test(date) || !(named || /^\d\d?$/.test(month))) return null;
-    return dayFromParts(Number(parts[yearAt]), named || Number(month), Number(date));
+    return dayFromParts(
+      Number(parts[yearAt]),
+      monthNumber(month),
+      /^\d\d?$/.test(date) ? Number(date) : 0,
+    );
   };
   const monthFirst = on(first, second);
   const dayFirst = yearAt === 0 ? null : on(second, first);
@@ -69,7 +92,7 @@ export function readBirth(typedText: string, today: Day): Reading<Birth> {
   const text = tidy(typedText);
   if (text.length > LIMITS.titleLength) return { problem: UNREADABLE };
   if (/^\d\d?$/.test(text)) return { problem: `Is that ${text} weeks, months or years?` };
-  const age = readAge(text, today);
+  const age = readAge(text, today) ?? readRoughDate(text, today);
   const reading = age ?? (/\d/.test(text) ? readDate(text) : { problem: UNREADABLE });
   if ("problem" in reading) return reading;
   const problem = birthDateProblem(reading.value, today);

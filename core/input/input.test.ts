@@ -68,6 +68,13 @@ test.each([
   ["1 year and 6 months", "2025-09-10", true],
   ["two and a half years", "2024-09-10", true],
   ["a year", "2026-03-10", true],
+  ["a year and a half", "2025-09-10", true],
+  ["half a year", "2026-09-10", true],
+  ["sixteen weeks", "2026-11-18", true],
+  ["3-4 years", "2023-09-10", true],
+  ["4 years ish", "2023-03-10", true],
+  ["March 2021", "2021-03-15", true],
+  ["2021", "2021-07-02", true],
 ])("the birthday or age %j is %s", (text, birthDate, birthDateEstimated) => {
   expect(readBirth(text, "2027-03-10")).toEqual({ value: { birthDate, birthDateEstimated } });
 });

@@ -28,7 +28,7 @@ export function summariseMonth(file: DogFile, month: Month, today: Day): Recap {
     careDone: new Set(file.careLog.filter(inMonth).map(({ careItemId, date }) => careItemId + date))
       .size,
     careOverdue: overdue.length,
-    scans: 0,
+    scans: file.scan.filter(inMonth).length,
   };
   if (isFreshStart(figures))
     return { ...figures, completionRate: null, focus: [freshStartIdea(file.dog)] };

@@ -30,7 +30,7 @@ const wordsFor = (dog: Dog, day: Day): Record<string, string> => ({
   ...PRONOUNS[dog.sex],
   name: dog.name,
   age: describeAge(dog, day),
-  size: dog.size === "medium" ? "medium-sized" : dog.size,
+  size: dog.size === "medium" || dog.size === "toy" ? `${dog.size}-sized` : dog.size,
   temperament: TEMPERAMENTS[dog.energy],
   minutes: String(walkMinutes(dog, day)),
   meals: MEAL_COUNTS[mealsPerDay(dog, day)] ?? "",

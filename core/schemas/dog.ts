@@ -1,7 +1,13 @@
 import { z } from "zod";
+import { dialable } from "../input/phone";
 import { LIMITS } from "../limits";
 import { COATS, ENERGIES, FOOD_UNITS, SEXES, SIZES, TRAITS } from "../vocabulary";
 import { day, instant, numberIn, orNull, photoUri, recordId, text, uuid } from "./fields";
+
+const phone = text(LIMITS.nameLength).refine(
+  (typed) => typed === "" || dialable(typed) !== null,
+  "Enter one phone number, in digits.",
+);
 
 export const dog = z.object({
   name: text(LIMITS.nameLength).min(1, "Tell us your dog’s name."),
@@ -29,6 +35,10 @@ export const dog = z.object({
     }),
   ),
   specialDiet: z.boolean().default(false),
+  vetName: orNull(text(LIMITS.titleLength)),
+  vetPhone: orNull(phone),
+  outOfHoursPhone: orNull(phone),
+  poisonPhone: orNull(phone),
 });
 
 /** What shaped the routine before an edit on `date`. */

@@ -4,6 +4,7 @@
  */
 export * from "./fields";
 export * from "./kinds";
+export { scanResult } from "./scan";
 export * from "./sync";
 export * from "./typed";
 export * from "./user";

@@ -2,6 +2,7 @@ import { careItem, careLog, careRevision } from "./care";
 import { dog, dogRevision, owner } from "./dog";
 import { recap } from "./recap";
 import { badge, completion, measurement, routineTask, skip, taskRevision } from "./routine";
+import { scan } from "./scan";
 
 /** Every kind of record that belongs to a dog. A new kind costs a line here and a table. */
 export const RECORD_SCHEMAS = {
@@ -18,4 +19,5 @@ export const RECORD_SCHEMAS = {
   careRevision,
   careLog,
   recap,
+  scan,
 };

@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 import { showNote } from "@/lib/notes";
 import type { Services } from "@/lib/services";
 import { useLinks } from "@/stores/links";
+import { useSession } from "@/stores/session";
 import { devNotifier } from "../stand-ins/notifier";
 import { DateTimeInput } from "./DateTimeInput";
 import { photoFiles } from "./photo-files";
@@ -15,6 +16,14 @@ function actLikeAPhone(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   // Links arrive in the hash. expo-linking reads the address when a message comes.
   addEventListener("hashchange", () => postMessage("link"));
+  // Only one tab can hold the database, and a tab that failed to get it needs a reload.
+  useSession.subscribe(
+    ({ phase }, before) =>
+      phase === "storage-unavailable" && phase === before.phase && location.reload(),
+  );
+  addEventListener("storage", ({ key, newValue }) => {
+    if (key === "keystore" && newValue) useSession.setState({ phase: "storage-unavailable" });
+  });
   useLinks.subscribe(() => history.replaceState(null, "", "/"));
 }
 

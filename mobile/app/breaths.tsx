@@ -15,6 +15,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Gone } from "@/components/Gone";
 import { Wrap } from "@/components/Layout";
+import { BACK_AFTER_SAVING, LeaveGuard } from "@/components/LeaveGuard";
 import { BreathCounter } from "@/components/measure/BreathCounter";
 import { BreathNote } from "@/components/measure/BreathNote";
 import { Notice } from "@/components/Notice";
@@ -84,9 +85,18 @@ export function BreathsScreen({
     <>
       <Button
         label="Save to journal"
-        onPress={async () => (await logValue(file, counted)) && navigation.goBack()}
+        onPress={async () =>
+          (await logValue(file, counted)) && navigation.dispatch(BACK_AFTER_SAVING)
+        }
       />
       <Wrap>
+        <Button
+          label="Call the vet"
+          icon="phone-outline"
+          variant="neutral"
+          size="compact"
+          onPress={() => navigation.navigate("Worried", { dogId })}
+        />
         <Button
           label="Count again"
           icon="restore"
@@ -109,6 +119,7 @@ export function BreathsScreen({
         </Text>
       </View>
       <BreathNote perMinute={value} />
+      <LeaveGuard />
       {earlier.length > 0 && (
         <Card
           icon="lungs"

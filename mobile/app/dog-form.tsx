@@ -80,22 +80,13 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
         label={`Save ${name || "dog"}`}
         onPress={form.handleSubmit((values) => setDetails(values))}
       />
-      {file && (
-        <RemoveButton
-          label="Delete dog"
-          picture={<DogAvatar dog={file.dog} size={72} />}
-          title={`Delete ${file.dog.name}’s profile?`}
-          text={`${capitalise(PRONOUNS[file.dog.sex].his)} tasks, logs, scans and reminders will be removed. This can’t be undone.`}
-          confirmLabel="Delete profile"
-          onConfirm={async () => (await save([remove("dog", file.dog)])) && openToday()}
-        />
-      )}
     </>
   );
   return (
     <Screen
       header={<TitleBar title={file ? `Edit ${file.dog.name}` : "Add your dog"} />}
       footer={footer}
+      pinsFooter
     >
       <Row gap={14}>
         <DogPhotoButton dog={file?.dog} choice={photo} onChange={setPhoto} />
@@ -110,6 +101,16 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
         </Share>
       </Row>
       <DogFields form={form} readBirth={readBirth} />
+      {file && (
+        <RemoveButton
+          label="Delete dog"
+          picture={<DogAvatar dog={file.dog} size={72} />}
+          title={`Delete ${file.dog.name}’s profile?`}
+          text={`${capitalise(PRONOUNS[file.dog.sex].his)} tasks, logs, scans and reminders will be removed. This can’t be undone.`}
+          confirmLabel="Delete profile"
+          onConfirm={async () => (await save([remove("dog", file.dog)])) && openToday()}
+        />
+      )}
       {(formState.isDirty || photo !== undefined) && <LeaveGuard />}
       {preview && (
         <SuggestionsSheet

@@ -4,21 +4,29 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { createElement, type ComponentType, type ReactElement, type ReactNode } from "react";
 import { FloatingTabs } from "@/components/FloatingTabs";
 import { useSignedInLife } from "@/hooks/useSignedInLife";
+import { hideNote } from "@/lib/notes";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { BreathsScreen } from "./breaths";
 import { CalendarScreen } from "./calendar";
+import { CameraScreen } from "./camera";
 import { CareItemScreen } from "./care-item";
+import { CompareScansScreen } from "./compare-scans";
 import { CreditsScreen } from "./credits";
 import { DogFormScreen } from "./dog-form";
 import { NotificationTimesScreen } from "./notification-times";
 import { PastRecapScreen } from "./past-recap";
 import { RecapScreen } from "./recap";
+import { SavedScanScreen } from "./saved-scan";
+import { ScanScreen } from "./scan";
+import { ScanDraftScreen } from "./scan-draft";
+import { ScanHistoryScreen } from "./scan-history";
 import { SettingsScreen } from "./settings";
 import { SignInScreen } from "./sign-in";
 import { TaskScreen } from "./task";
 import { TodayScreen } from "./today";
 import { TourScreen } from "./tour";
+import { WorriedScreen } from "./worried";
 
 /** Metro loads a module where it is first named, so this keeps a screen unloaded until it opens. */
 const onDemand = <Props extends object>(load: () => ComponentType<Props>) =>
@@ -41,6 +49,7 @@ const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Today: TodayScreen,
+    Scan: onDemand(() => ScanScreen),
     Calendar: onDemand(() => CalendarScreen),
     Recap: onDemand(() => RecapScreen),
     Settings: onDemand(() => SettingsScreen),
@@ -48,6 +57,8 @@ const Tabs = createBottomTabNavigator({
 });
 
 const Stack = createNativeStackNavigator({
+  // A note belongs to where it was shown: on the next screen it would cover the buttons.
+  screenListeners: ({ route }) => (route.name === "Tabs" ? { blur: hideNote } : {}),
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: {
@@ -67,6 +78,12 @@ const Stack = createNativeStackNavigator({
         CareItem: onDemand(() => CareItemScreen),
         PastRecap: onDemand(() => PastRecapScreen),
         NotificationTimes: onDemand(() => NotificationTimesScreen),
+        Camera: onDemand(() => CameraScreen),
+        ScanDraft: onDemand(() => ScanDraftScreen),
+        SavedScan: onDemand(() => SavedScanScreen),
+        ScanHistory: onDemand(() => ScanHistoryScreen),
+        CompareScans: onDemand(() => CompareScansScreen),
+        Worried: onDemand(() => WorriedScreen),
         Credits: onDemand(() => CreditsScreen),
       },
     },

@@ -30,6 +30,7 @@ export function TaskScreen({ route }: Props): ReactElement {
   );
   return (
     <Screen
+      topKey={task.completions.at(-1)?.value}
       header={<TitleBar title={task.title} action={edit} />}
       footer={<TaskActions file={file} task={task} day={day} />}
     >

@@ -18,9 +18,24 @@ interface Props {
   children?: ReactNode;
 }
 
+export function CardLabel({
+  label,
+  icon,
+  tone = "tint",
+}: Pick<Props, "label" | "icon" | "tone">): ReactElement {
+  const { ink } = TONES[tone];
+  return (
+    <Row gap={6} style={styles.label}>
+      {icon && <Icon name={icon} size={16} color={ink} />}
+      <Text role="heading" variant="label" color={ink}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
 export function Card({ label, icon, aside, tone, holdsRows, children }: Props): ReactElement {
   const theme = useTheme();
-  const ink = tone ? TONES[tone].ink : "accent";
   const surface = tone
     ? { backgroundColor: theme[TONES[tone].ground] }
     : [styles.raised, { backgroundColor: theme.card, borderColor: theme.hairline }];
@@ -28,12 +43,7 @@ export function Card({ label, icon, aside, tone, holdsRows, children }: Props): 
     <View style={[styles.card, surface]}>
       {label && (
         <Row style={[styles.header, !children && styles.alone]}>
-          <Row gap={6} style={styles.label}>
-            {icon && <Icon name={icon} size={16} color={ink} />}
-            <Text role="heading" variant="label" color={ink}>
-              {label}
-            </Text>
-          </Row>
+          <CardLabel label={label} icon={icon} tone={tone} />
           {typeof aside === "string" ? (
             <Text variant="caption" color="textSoft">
               {aside}

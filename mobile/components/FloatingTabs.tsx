@@ -25,8 +25,10 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
   const tabWidth = (width - 2 * (margin + PADDING)) / state.routes.length;
   const translateX = useMotion(PADDING + tabWidth * (state.index + 0.5) - DISC / 2, "spring");
   const place = { left: margin, right: margin, bottom: Math.max(insets.bottom, 14) };
+  // The last shadow is the page's colour, and fades out what scrolls beneath the bar.
+  const boxShadow = `${SHADOW}, 0 0 2px rgba(0, 0, 0, 0.16), 0 28px 16px 32px ${theme.page}`;
   return (
-    <View role="tablist" style={[styles.bar, place, { backgroundColor: theme.raised }]}>
+    <View role="tablist" style={[styles.bar, place, { backgroundColor: theme.raised, boxShadow }]}>
       <Animated.View
         style={[
           styles.disc,
@@ -75,7 +77,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     paddingHorizontal: PADDING,
     borderRadius: RADIUS.tabBar,
-    boxShadow: `${SHADOW}, 0 0 2px rgba(0, 0, 0, 0.16)`,
   },
   disc: {
     position: "absolute",

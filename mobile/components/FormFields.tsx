@@ -27,7 +27,7 @@ export const FormText = <V extends FieldValues, O>({
       <TextField
         {...props}
         ref={ref}
-        value={value}
+        value={value ?? ""}
         onChange={onChange}
         error={fieldState.error?.message}
       />

@@ -2,12 +2,16 @@ import { useNavigation, usePreventRemove, type NavigationAction } from "@react-n
 import { useState, type ReactElement } from "react";
 import { ConfirmSheet } from "./ConfirmSheet";
 
+export const BACK_AFTER_SAVING = { type: "GO_BACK", payload: { saved: true } };
+
 /** While mounted, asks before the owner goes back. Moving on after a save is let through. */
 export function LeaveGuard(): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(true, ({ data: { action } }) =>
-    ["GO_BACK", "POP"].includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
+    ["GO_BACK", "POP"].includes(action.type) && action.payload !== BACK_AFTER_SAVING.payload
+      ? setLeaving(action)
+      : navigation.dispatch(action),
   );
   return (
     leaving && (

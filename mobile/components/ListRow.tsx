@@ -1,6 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ColorRole } from "@/constants/theme";
 import { Icon, type IconName } from "./Icon";
 import { Divider } from "./Layout";
 import { Tap } from "./Tap";
@@ -8,24 +7,18 @@ import { Text } from "./Text";
 
 interface Props {
   icon?: IconName;
-  iconColor?: ColorRole;
+  isWarning?: boolean;
   title: string;
   value?: string;
   onPress: () => unknown;
 }
 
 /** A line in a card that opens something. */
-export const ListRow = ({
-  icon,
-  iconColor = "textSoft",
-  title,
-  value,
-  onPress,
-}: Props): ReactElement => (
+export const ListRow = ({ icon, isWarning, title, value, onPress }: Props): ReactElement => (
   <Tap label={value ? `${title}, ${value}` : title} onPress={onPress} style={styles.row}>
-    {icon && <Icon name={icon} size={22} color={iconColor} />}
+    {icon && <Icon name={icon} size={22} color={isWarning ? "onWarm" : "textSoft"} />}
     <View style={styles.words}>
-      <Text>{title}</Text>
+      <Text variant={isWarning ? "cardBody" : "body"}>{title}</Text>
       {!!value && (
         <Text variant="secondary" color="textSoft">
           {value}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE, TAB_BAR_HEIGHT, TARGET } from "@/constants/theme";
@@ -12,6 +12,10 @@ interface Props {
   header?: ReactNode;
   /** The main actions. They sit at the foot, and scroll with the rest when room is short. */
   footer?: ReactNode;
+  /** Keeps a one-button footer in view below a long form. */
+  pinsFooter?: boolean;
+  /** The screen scrolls to its top whenever this changes. */
+  topKey?: unknown;
   underTabBar?: boolean;
   /** For a screen whose child scrolls by itself. */
   fixed?: boolean;
@@ -19,10 +23,26 @@ interface Props {
 }
 
 /** Keeps a screen clear of the status bar, the home bar, the tab bar and the keyboard. */
-export function Screen({ header, footer, underTabBar, fixed, children }: Props): ReactElement {
+export function Screen({
+  header,
+  footer,
+  pinsFooter,
+  topKey,
+  underTabBar,
+  fixed,
+  children,
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  const shownKey = useRef(topKey);
+  useEffect(() => {
+    if (shownKey.current !== topKey) scroller.current?.scrollTo({ y: 0, animated: false });
+    shownKey.current = topKey;
+  }, [topKey]);
   const paddingBottom = insets.bottom + SPACE.margin + (underTabBar ? TAB_BAR_HEIGHT + 16 : 0);
-  const foot = footer && <View style={[styles.footer, fixed && styles.margins]}>{footer}</View>;
+  const foot = footer && (
+    <View style={[styles.footer, (fixed || pinsFooter) && styles.margins]}>{footer}</View>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -36,14 +56,16 @@ export function Screen({ header, footer, underTabBar, fixed, children }: Props):
         </View>
       ) : (
         <ScrollView
+          ref={scroller}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.margins, styles.content, { paddingBottom }]}
         >
           {children}
-          {foot}
+          {!pinsFooter && foot}
         </ScrollView>
       )}
+      {pinsFooter && <View style={{ paddingBottom }}>{foot}</View>}
     </KeyboardAvoidingView>
   );
 }
@@ -66,7 +88,7 @@ export function TitleBar({ title, closes, action }: TitleBarProps): ReactElement
       {!!title && (
         <Text
           role="heading"
-          variant={title.length > 20 ? "cardTitle" : "title"}
+          variant={title.length > 17 ? "cardTitle" : "title"}
           maxFontSizeMultiplier={1.5}
           centered
           fill

@@ -11,6 +11,7 @@ import { InputContext } from "./TextField";
 interface Props {
   label: string;
   onClose: () => void;
+  onSettled?: () => void;
   /** While it holds typed text, only its own buttons close it. */
   guarded?: boolean;
   /** Full height, for a list that changes as one types. */
@@ -29,7 +30,14 @@ function Handle(): ReactElement {
 }
 
 /** Open for as long as it is mounted. The modal gives it Android's back button, and holds focus. */
-export function SheetFrame({ label, onClose, guarded, tall, children }: Props): ReactElement {
+export function SheetFrame({
+  label,
+  onClose,
+  onSettled,
+  guarded,
+  tall,
+  children,
+}: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -65,6 +73,7 @@ export function SheetFrame({ label, onClose, guarded, tall, children }: Props): 
               keyboardBlurBehavior="restore"
               backgroundComponent={Ground}
               handleComponent={Handle}
+              onChange={onSettled}
               onClose={onClose}
             >
               {children}

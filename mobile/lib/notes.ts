@@ -12,3 +12,5 @@ export function showNote(note: ShortNote): void {
   Toast.show({ type: "note", props: note });
   AccessibilityInfo.announceForAccessibility(`${note.title} ${note.text ?? ""}`);
 }
+
+export const hideNote = (): void => Toast.hide();

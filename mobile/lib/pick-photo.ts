@@ -1,6 +1,6 @@
 import { LIMITS } from "@wagday/core";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { showNote } from "./notes";
 
 export interface Picture {
@@ -35,4 +35,10 @@ export async function pickFromGallery(): Promise<string | null> {
     });
     return null;
   }
+}
+
+/** Android can kill the app while the gallery is open. This is what was picked meanwhile. */
+export async function interruptedPick(): Promise<string | null> {
+  const result = await getPendingResultAsync();
+  return result && "assets" in result && result.assets?.[0] ? toUploadJpeg(result.assets[0]) : null;
 }

@@ -14,7 +14,7 @@ import { readHistory } from "./db/history";
 import type { LocalDb, Sql } from "./db/local-db";
 import { recordChanges } from "./db/outbox";
 
-const KINDS: Kind[] = ["completion", "skip", "measurement", "careLog", "recap"];
+const KINDS: Kind[] = ["completion", "skip", "measurement", "careLog", "scan", "recap"];
 
 interface Circumstances {
   today: Day;

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Day, Slot } from "@wagday/core";
+import { type Day, type ScanArea, type Slot } from "@wagday/core";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -11,6 +11,8 @@ interface Preferences {
   foldedSlots: Slot[];
   /** The day on which each growing-up note was shown, by `dogId/key`. Null once dismissed. */
   milestonesShown: Record<string, Day | null>;
+  /** The scan that the gallery is open for, in case the app is killed meanwhile. */
+  pickingFor: { dogId: string; area: ScanArea } | null;
 }
 
 export const usePreferences = create<Preferences>()(
@@ -20,6 +22,7 @@ export const usePreferences = create<Preferences>()(
       selectedDogId: null,
       foldedSlots: [],
       milestonesShown: {},
+      pickingFor: null,
     }),
     {
       name: "preferences",

@@ -10,6 +10,7 @@ import { finishTour, forgetOwnerPreferences, usePreferences } from "./preference
 import { currentAccount, reloadRecords, useRecords, type Account } from "./records";
 import { clearReminders } from "./reminders";
 import { saveSettings } from "./saving";
+import { eraseDrafts } from "./scan-drafts";
 import { startSyncing, stopSyncing } from "./sync";
 
 interface SessionState {
@@ -61,6 +62,7 @@ export async function clearPhone(): Promise<void> {
     deleteOwnerDatabase(account.ownerKey),
     services.photoFiles.removeFolder(account.ownerKey),
     Image.clearDiskCache(),
+    eraseDrafts(account),
     clearReminders(),
   ]);
 }

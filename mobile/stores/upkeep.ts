@@ -9,6 +9,7 @@ import { advanceClock, useClock } from "./clock";
 import { reloadRecords, useRecords, type Account } from "./records";
 import { refreshReminders } from "./reminders";
 import { AFTER_PAINT_MS, save } from "./saving";
+import { openDrafts } from "./scan-drafts";
 import { syncNow, useSync } from "./sync";
 
 const MINUTE_MS = 60_000;
@@ -56,6 +57,7 @@ export function startUpkeep(account: Account): () => void {
     () => resume.remove(),
     () => network.remove(),
     generator.stop,
+    openDrafts(account),
     tickEachMinute(),
     useClock.subscribe((clock, before) => clock.day !== before.day && catchUp()),
     useSync.subscribe(({ hasTried }) => hasTried && generator.run()),

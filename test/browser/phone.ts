@@ -40,6 +40,16 @@ export class Phone {
     return (await this.page.request.post(path, { data })).json();
   }
 
+  /** What the server holds for whoever is signed in here. */
+  async onServer() {
+    const { token } = await this.page.evaluate(() => JSON.parse(localStorage.keystore));
+    const reply = await this.page.request.post("/sync", {
+      data: {},
+      headers: { authorization: `Bearer ${token}` },
+    });
+    return reply.json();
+  }
+
   async mailTo(email) {
     const mails = await (await this.page.request.get("/dev/inbox.json")).json();
     return mails.find(({ to }) => to === email);
@@ -128,6 +138,14 @@ export class Phone {
     const chooser = this.page.waitForEvent("filechooser");
     await this.tap(via);
     await (await chooser).setFiles({ name: "dog.jpg", mimeType: "image/jpeg", buffer });
+  }
+
+  async scan(area = "Ears") {
+    await this.page.context().grantPermissions(["camera"]);
+    await this.tab("Scan");
+    await this.tap(area);
+    await this.page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
+    await this.tap("Take photo");
   }
 
   /** Airplane mode. The app's own files still load, as they do from a phone's storage. */

@@ -4,6 +4,7 @@ import {
   emptyFile,
   lifeStage,
   logMeasurement,
+  plusDays,
   rebuildRoutine,
   tasksOn,
   tickTask,
@@ -61,5 +62,7 @@ export function routineHistory(dog: Dog, days: Day[], today: Day): Change[] {
       lastDone.set(task.id, day);
     }
   }
+  if (days.length > 4)
+    changes.push(create("badge", dog.id, "shown", { days: 3, date: plusDays(today, -4) }));
   return changes;
 }

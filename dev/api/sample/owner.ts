@@ -7,6 +7,7 @@ import { startSession } from "../../../api/services/sign-in";
 import { careHistory } from "./care";
 import { sampleDog } from "./dogs";
 import { routineHistory } from "./history";
+import { scanHistory, storeScanPhotos } from "./scans";
 import { storeDog } from "./store";
 
 export const SAMPLE_EMAIL = "alex@example.com";
@@ -14,6 +15,8 @@ export const SAMPLE_EMAIL = "alex@example.com";
 export interface SampleSize {
   dogs: number;
   days: number;
+  /** For each dog. */
+  scans?: number;
 }
 
 /** Makes Alex, with dogs and their history, unless the address has an account already. */
@@ -32,6 +35,12 @@ export async function ensureSampleOwner(
   const days = daysFrom(addedOn, plusDays(today, -1));
   for (let index = 0; index < size.dogs; index += 1) {
     const dog = sampleDog(index, addedOn, today);
-    await storeDog(db, user.id, [...routineHistory(dog, days, today), ...careHistory(dog, today)]);
+    const scans = scanHistory(ports, dog, days, size.scans ?? Math.ceil(size.days / 28));
+    await storeDog(db, user.id, [
+      ...routineHistory(dog, days, today),
+      ...careHistory(dog, today),
+      ...scans,
+    ]);
+    await storeScanPhotos(ports, scans);
   }
 }

@@ -64,7 +64,9 @@ export function BreedFields({
       })}
       {pickingAt !== null && (
         <BreedPicker
-          onChoose={(choice) => put(pickingAt, choice)}
+          onChoose={(choice) =>
+            put(pickingAt, pickingAt > 0 && !choice.id ? { text: "Unknown", ...choice } : choice)
+          }
           onClose={() => setPickingAt(null)}
         />
       )}

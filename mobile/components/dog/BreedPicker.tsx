@@ -1,7 +1,7 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { LIMITS, searchBreeds, type Breed } from "@wagday/core";
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from "react";
+import { StyleSheet, type TextInput } from "react-native";
 import { IconButton } from "@/components/Button";
 import { Divider, Row, Share } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
@@ -24,6 +24,7 @@ const MOST_MATCHES = 12;
 
 export function BreedPicker({ onChoose, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState("");
+  const search = useRef<TextInput>(null);
   const text = useDeferredValue(typed.trim());
   const list = useMemo(() => {
     const notSure = (
@@ -52,11 +53,16 @@ export function BreedPicker({ onChoose, onClose }: Props): ReactElement {
     );
   }, [onChoose, text]);
   return (
-    <SheetFrame tall label="Choose a breed" onClose={onClose}>
+    <SheetFrame
+      onSettled={() => search.current?.focus()}
+      tall
+      label="Choose a breed"
+      onClose={onClose}
+    >
       <Row style={styles.search}>
         <Share>
           <TextField
-            autoFocus
+            ref={search}
             autoCorrect={false}
             label="Search breeds"
             maxLength={LIMITS.titleLength}

@@ -1,5 +1,4 @@
 import {
-  breedDefaults,
   capitalise,
   COATS,
   describeAge,
@@ -14,7 +13,7 @@ import { Card } from "@/components/Card";
 import { FormChoice, FormText } from "@/components/FormFields";
 import { Share, Wrap } from "@/components/Layout";
 import { formatDay } from "@/lib/format";
-import type { DogForm, DogFormValues } from "@/lib/forms/dog-form";
+import { afterBreedChange, type DogForm, type DogFormValues } from "@/lib/forms/dog-form";
 import { useToday } from "@/stores/clock";
 import { useUser } from "@/stores/records";
 import { BreedFields } from "./BreedFields";
@@ -100,7 +99,9 @@ export function DogFields({ form, readBirth }: Props): ReactElement {
       </Wrap>
       <BreedFields
         value={{ breedIds, breedText }}
-        onChange={(breeds) => fill({ ...breeds, ...breedDefaults(breeds.breedIds) })}
+        onChange={(breeds) =>
+          fill({ ...breeds, ...afterBreedChange(form.getValues(), breeds.breedIds) })
+        }
       />
       <Card
         icon="auto-fix"

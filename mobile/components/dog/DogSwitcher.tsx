@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Row } from "@/components/Layout";
 import { Pill } from "@/components/Pills";
@@ -11,6 +11,8 @@ import { useTheme } from "@/hooks/useTheme";
 import { selectDog } from "@/stores/preferences";
 import { useRecords } from "@/stores/records";
 import { DogAvatar } from "./DogAvatar";
+
+const NAMED_WIDTH = 110;
 
 interface Props {
   /** Offers "All" beside the dogs. */
@@ -24,7 +26,18 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
   const theme = useTheme();
   const navigation = useNavigation();
   const files = useRecords((records) => records.files);
+  const scroller = useRef<ScrollView>(null);
   const selectedId = useSelectedDog()?.dog.id;
+
+  const place = files.findIndex(({ dog }) => dog.id === selectedId);
+  // Past three dogs the drawings repeat, so each needs its name.
+  const namesAll = files.length > 3;
+  useEffect(() => {
+    if (place > 1)
+      scroller.current?.scrollTo({
+        x: (place - 0.5) * ((namesAll ? NAMED_WIDTH : TARGET) + SPACE.rows),
+      });
+  }, [namesAll, place]);
 
   function choose(dogId: string): void {
     all?.onChange(false);
@@ -33,6 +46,7 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
   return (
     <Row>
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.dogs}
@@ -47,15 +61,18 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
                 chosen ? navigation.navigate("DogForm", { dogId: dog.id }) : choose(dog.id)
               }
               style={
-                chosen && [
-                  styles.chosen,
-                  { backgroundColor: theme.tint, borderColor: theme.accent },
-                ]
+                chosen
+                  ? [styles.named, { backgroundColor: theme.tint, borderColor: theme.accent }]
+                  : namesAll && [styles.named, { width: NAMED_WIDTH, borderColor: theme.divider }]
               }
             >
               <DogAvatar dog={dog} size={chosen ? 36 : TARGET} />
-              {chosen && (
-                <Text variant="rowTitle" color="accent" numberOfLines={1}>
+              {(chosen || namesAll) && (
+                <Text
+                  variant={chosen ? "rowTitle" : "secondary"}
+                  color={chosen ? "accent" : "text"}
+                  numberOfLines={1}
+                >
                   {dog.name}
                 </Text>
               )}
@@ -78,7 +95,7 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   dogs: { gap: SPACE.rows, alignItems: "center", minHeight: TARGET },
-  chosen: {
+  named: {
     maxWidth: 160,
     minHeight: TARGET,
     flexDirection: "row",

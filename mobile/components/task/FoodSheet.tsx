@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { FormChoice, FormText, FormToggle } from "@/components/FormFields";
 import { Sheet } from "@/components/Sheet";
 import { actNow } from "@/lib/now";
+import { useUser } from "@/stores/records";
 import { save } from "@/stores/saving";
 
 const specialDiet = z.boolean();
@@ -39,10 +40,12 @@ interface Props {
 }
 
 export function FoodSheet({ dog, renewsAmount, onClose }: Props): ReactElement {
+  const { units } = useUser();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      unit: dog.dailyFood?.unit ?? (dog.kcalPerCup ? "cup" : "g"),
+      unit:
+        dog.dailyFood?.unit ?? (dog.kcalPerCup || (units === "lb" && !dog.kcalPerKg) ? "cup" : "g"),
       kcal: String(dog.kcalPerKg ?? dog.kcalPerCup ?? ""),
       amount: String(dog.dailyFood?.amount ?? ""),
       specialDiet: dog.specialDiet,

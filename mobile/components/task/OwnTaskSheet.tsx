@@ -16,6 +16,7 @@ import { z } from "zod";
 import { Button } from "@/components/Button";
 import { FormChoice, FormText } from "@/components/FormFields";
 import { Sheet } from "@/components/Sheet";
+import { showNote } from "@/lib/notes";
 import { actNow } from "@/lib/now";
 import { save } from "@/stores/saving";
 
@@ -51,12 +52,12 @@ export function OwnTaskSheet({ file, task, onClose }: Props): ReactElement {
       });
     }
     const act = actNow();
-    if (
-      await save(
-        task ? changeTask(file, task, values, act.day) : [addOwnTask(file.dog.id, values, act)],
-      )
-    )
-      onClose();
+    const changes = task
+      ? changeTask(file, task, values, act.day)
+      : [addOwnTask(file.dog.id, values, act)];
+    if (!(await save(changes))) return;
+    onClose();
+    if (!task) showNote({ title: `Added to ${file.dog.name}’s ${values.slot}.` });
   }
 
   return (

@@ -18,7 +18,7 @@ import { MeasureSheet } from "@/components/measure/MeasureSheet";
 import { actNow } from "@/lib/now";
 import { useToday } from "@/stores/clock";
 import { myDeeds } from "@/stores/deeds";
-import { logValue, tick, toggleTick } from "@/stores/routine";
+import { hideTask, logValue, tick, toggleTick } from "@/stores/routine";
 import { save } from "@/stores/saving";
 
 const LOG_BUTTONS: Record<Measure, { label: string; icon: IconName }> = {
@@ -109,7 +109,7 @@ export function TaskActions({
             {...SMALL}
             label="Hide this task"
             icon="eye-off-outline"
-            onPress={() => leaveWith(changeTask(file, task, { enabled: false }, today))}
+            onPress={() => thenLeave(hideTask(file, task, today))}
           />
         )}
       </Wrap>

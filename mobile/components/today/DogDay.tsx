@@ -2,9 +2,9 @@ import {
   careCalendar,
   daysBetween,
   planDay,
-  plusDays,
   slotOf,
   SLOTS,
+  type Day,
   type DogFile,
 } from "@wagday/core";
 import { useState, type ReactElement } from "react";
@@ -20,13 +20,15 @@ import { SlotCard, tally, type DayEntry } from "./SlotCard";
 import { SyncStatus } from "./SyncStatus";
 import { TaskRow } from "./TaskRow";
 
-export function DogDay({ file }: { file: DogFile }): ReactElement {
+interface Props {
+  file: DogFile;
+  day: Day;
+  stepBack: (days: number) => void;
+}
+
+export function DogDay({ file, day, stepBack }: Props): ReactElement {
   const today = useToday();
   const [isAdding, setAdding] = useState(false);
-  // A step back lasts until midnight: the next morning always opens on the new day.
-  const [step, setStep] = useState({ takenOn: today, to: today });
-  const day = step.takenOn === today ? step.to : today;
-  const stepBack = (days: number): void => setStep({ takenOn: today, to: plusDays(today, -days) });
 
   const tasks = planDay(file, day);
   const entries = tasks.flatMap((task): DayEntry[] =>

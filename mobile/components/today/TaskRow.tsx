@@ -1,9 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Day, DogFile, PlannedTask } from "@wagday/core";
+import {
+  capitalise,
+  describeRepeat,
+  describeValue,
+  valueFlag,
+  type Day,
+  type DogFile,
+  type PlannedTask,
+  type WeightUnit,
+} from "@wagday/core";
 import type { ReactElement } from "react";
 import { CheckBox } from "@/components/CheckBox";
 import { StripedRow } from "@/components/StripedRow";
 import { stripeOf } from "@/components/task/stripes";
+import { useRecords } from "@/stores/records";
 import { taskCredit, toggleTick } from "@/stores/routine";
 
 interface Props {
@@ -12,15 +22,23 @@ interface Props {
   day: Day;
 }
 
-function noteFor(file: DogFile, task: PlannedTask): string | undefined {
-  if (task.state !== "done") return task.portion?.portionText;
-  const lacksValue =
-    task.template?.measure && task.completions.every(({ value }) => value === null);
-  return taskCredit(file, task) + (lacksValue ? " · tap to add the number" : "");
+function noteFor(file: DogFile, task: PlannedTask, units: WeightUnit): string | undefined {
+  if (task.state !== "done")
+    return task.everyDays > 1
+      ? capitalise(describeRepeat(task.everyDays))
+      : task.portion?.portionText;
+  const measure = task.template?.measure;
+  if (!measure) return taskCredit(file, task);
+  const value = Math.max(...task.completions.map((completion) => completion.value ?? 0));
+  const logged = value
+    ? `${describeValue(measure, value, units)}. ${valueFlag(measure, value) ?? ""}`
+    : "tap to add the number";
+  return `${taskCredit(file, task)} · ${logged}`;
 }
 
 export function TaskRow({ file, task, day }: Props): ReactElement {
   const navigation = useNavigation();
+  const units = useRecords(({ user }) => user.units);
   const isSkipped = task.state === "skipped";
   return (
     <StripedRow
@@ -28,7 +46,7 @@ export function TaskRow({ file, task, day }: Props): ReactElement {
       title={task.title}
       chip={isSkipped ? { text: "Skipped" } : undefined}
       detail={task.reason}
-      note={noteFor(file, task)}
+      note={noteFor(file, task, units)}
       onPress={() => navigation.navigate("Task", { dogId: file.dog.id, taskId: task.id, day })}
     >
       <CheckBox

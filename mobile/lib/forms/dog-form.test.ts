@@ -1,7 +1,7 @@
 import { changedFields, parseWeight } from "@wagday/core";
 import { expect, test } from "vitest";
 import { aFile, TODAY } from "../../../test/support/dogs";
-import { dogForm } from "./dog-form";
+import { afterBreedChange, dogForm } from "./dog-form";
 
 test("55 lb stays 55 lb through 20 saves and switches of unit", () => {
   let file = aFile({ weightKg: parseWeight("55", "lb") });
@@ -23,4 +23,15 @@ test("an estimated age that is left alone changes nothing", () => {
   expect(changedFields(before, schema.parse({ ...defaults, name: " Fig " }))).toEqual({
     name: "Fig",
   });
+});
+
+test("a change of breed keeps the owner's own choices, and drops the old breed's", () => {
+  const labrador = aFile({ breedIds: ["labrador-retriever"] }).dog;
+  const values = { ...labrador, energy: "low", traits: [...labrador.traits, "sensitive_skin"] };
+  expect(afterBreedChange(values, ["beagle"])).toMatchObject({
+    size: "small",
+    energy: "low",
+    traits: ["floppy_ears", "easy_gainer", "sensitive_skin"],
+  });
+  expect(afterBreedChange(values, []).traits).toEqual(["sensitive_skin"]);
 });

@@ -1,9 +1,12 @@
 import {
+  breedDefaults,
+  changedFields,
   currentWeight,
   describeAge,
   readBirth,
   readWeight,
   spellDay,
+  TRAITS,
   weightIn,
   type Birth,
   type Day,
@@ -70,4 +73,18 @@ export function dogForm(file: DogFile | undefined, today: Day, units: WeightUnit
     .extend({ birth: typed(birthIn), weight: typed(weightKgIn) })
     .transform(({ birth, weight, ...chosen }) => ({ ...chosen, ...birth, weightKg: weight }));
   return { schema, defaults, before, readBirth: birthIn };
+}
+
+/** What a change of breed fills in. Whatever the owner chose over the last breed's values stays. */
+export function afterBreedChange(
+  values: DogFormValues,
+  breedIds: string[],
+): Partial<DogFormValues> {
+  const [old, next] = [breedDefaults(values.breedIds), breedDefaults(breedIds)];
+  const traits = TRAITS.filter((trait) => {
+    const has = values.traits.includes(trait);
+    return has === !!old?.traits.includes(trait) ? next?.traits.includes(trait) : has;
+  });
+  const { size, coat, energy } = values;
+  return { ...next, ...(old && changedFields(old, { size, coat, energy })), traits };
 }
