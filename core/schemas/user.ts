@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { PLANS } from "../entitlement";
 import { LIMITS } from "../limits";
 import { WEIGHT_UNITS } from "../vocabulary";
 import { clockTime, instant, text, uuid } from "./fields";
@@ -29,6 +30,6 @@ export const entitlement = z.object({
   userId: uuid,
   status: z.enum(["trial", "active", "expired"]),
   trialEndsAt: instant,
-  plan: z.enum(["monthly", "annual"]).nullable(),
+  plan: z.enum(PLANS).nullable(),
   expiresAt: instant.nullable(),
 });
