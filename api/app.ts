@@ -9,6 +9,9 @@ import {
 import { accountRoutes } from "./routes/account";
 import type { Api } from "./routes/api";
 import { authRoutes } from "./routes/auth";
+import { billingRoutes } from "./routes/billing";
+import { deleteAccountRoutes } from "./routes/delete-account";
+import { legalRoutes } from "./routes/legal";
 import { linkRoutes } from "./routes/links";
 import { mediaRoutes } from "./routes/media";
 import { sendProblem } from "./routes/problems";
@@ -19,8 +22,8 @@ import type { Ports } from "./services/ports";
 import { Problem } from "./services/problem";
 import { authenticate } from "./services/sessions";
 
-const OPEN_ROUTES = [authRoutes, linkRoutes, statusRoutes];
-const SIGNED_IN_ROUTES = [accountRoutes, mediaRoutes, scanRoutes, syncRoutes];
+const OPEN_ROUTES = [authRoutes, deleteAccountRoutes, legalRoutes, linkRoutes, statusRoutes];
+const SIGNED_IN_ROUTES = [accountRoutes, billingRoutes, mediaRoutes, scanRoutes, syncRoutes];
 
 export type HttpOptions = Pick<FastifyServerOptions, "logger" | "trustProxy">;
 

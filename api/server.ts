@@ -1,6 +1,8 @@
 import { APP_SCHEME } from "@wagday/core";
 import type { FastifyRequest } from "fastify";
+import { configuredAppStore } from "./adapters/app-store";
 import { diskPhotoFolder } from "./adapters/disk-photo-folder";
+import { configuredGooglePlay } from "./adapters/google-play";
 import { smtpMailer } from "./adapters/smtp-mailer";
 import { configuredAnalyzer } from "./adapters/vision-analyzer";
 import { buildApp } from "./app";
@@ -17,6 +19,10 @@ const ports: Ports = {
   mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   photoFolder: await diskPhotoFolder(settings.MEDIA_DIR),
   analyzer: configuredAnalyzer(settings),
+  stores: {
+    apple: settings.apple && configuredAppStore(settings.apple),
+    google: settings.GOOGLE_KEY_FILE && configuredGooglePlay(settings.GOOGLE_KEY_FILE),
+  },
   publicUrl: settings.PUBLIC_URL,
   appLinks: {
     appUrl: `${APP_SCHEME}://`,

@@ -44,6 +44,10 @@ export async function transaction<T>(db: Database, work: (tx: Queries) => Promis
   }
 }
 
+/** Whether a query broke a foreign key. */
+export const isMissingParent = (error: unknown): boolean =>
+  error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === "23503";
+
 /** Safe to run from several processes at once: they take turns. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const client = await db.$client.connect();

@@ -50,3 +50,22 @@ export const signInMail = (link: string, code: string): Omit<Mail, "to"> => ({
     code,
   ),
 });
+
+const STILL_BILLED =
+  "Deleting your account doesn’t cancel a subscription. Cancel that in the App Store or Google Play.";
+
+/** It has no link, so that no stray tap can delete anything. */
+export const deleteAccountMail = (code: string): Omit<Mail, "to"> => ({
+  subject: "Delete your Wagday account",
+  text: [
+    `To delete your Wagday account for good, type this code on the page where you asked: ${code}`,
+    STILL_BILLED,
+    `${LASTS} ${NOT_YOU}`,
+  ].join("\n\n"),
+  html: letter(
+    "Delete your account",
+    html`<p>${STILL_BILLED}</p>
+      <p>To delete your account for good, type this code on the page where you asked.</p>`,
+    code,
+  ),
+});

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { STATUS_CODES } from "node:http";
 import { Problem } from "../services/problem";
 
@@ -24,18 +24,32 @@ function asProblem(error: FastifyError | Problem): Problem {
     : new Problem(500, "Something went wrong on our side. Try again in a minute.");
 }
 
-/** Every error leaves as RFC 9457 problem details. */
+export const logFailure = (log: FastifyBaseLogger, error: Error, detail: string): void =>
+  log.error({ stack: rootCause(error).stack }, detail);
+
+/** Sets the reply's status and headers, and logs a fault of ours. The body is the caller's to send. */
+export function prepareFailure(
+  error: FastifyError | Problem,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Problem {
+  const problem = asProblem(error);
+  const { status, message, options } = problem;
+  if (status >= 500) logFailure(request.log, error, message);
+  if (options.retryAfterSeconds) reply.header("retry-after", options.retryAfterSeconds);
+  reply.code(status);
+  return problem;
+}
+
+/** Every error but a web form's leaves as RFC 9457 problem details. */
 export function sendProblem(
   error: FastifyError | Problem,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { status, message: detail, options } = asProblem(error);
-  if (status >= 500) request.log.error({ stack: rootCause(error).stack }, detail);
-  if (options.retryAfterSeconds) reply.header("retry-after", options.retryAfterSeconds);
+  const { status, message: detail, options } = prepareFailure(error, request, reply);
   const title = STATUS_CODES[status];
   return reply
-    .code(status)
     .type("application/problem+json")
     .send(JSON.stringify({ type: "about:blank", title, status, detail, code: options.code }));
 }

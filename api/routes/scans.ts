@@ -6,6 +6,7 @@ import type { Ports } from "../services/ports";
 import { analyzeScan } from "../services/scans/analyze";
 import { storeReport } from "../services/scans/reports";
 import { NO_BODY, type Api } from "./api";
+import { freshEntitlement } from "./fresh-entitlement";
 
 const dogArea = z.object({ dogId: uuid, area: z.enum(SCAN_AREAS) });
 
@@ -20,6 +21,7 @@ export function scanRoutes(api: Api, ports: Ports): void {
   api.post(
     "/scans/analyze",
     {
+      preHandler: freshEntitlement(ports),
       schema: {
         summary: "Get guidance on a photo that was stored with POST /media",
         body: dogArea.extend({ mediaUrl: z.string() }),

@@ -3,12 +3,14 @@ import { syncReply, syncRequest } from "@wagday/core/schemas";
 import type { Ports } from "../services/ports";
 import { sync } from "../services/sync/sync";
 import type { Api } from "./api";
+import { freshEntitlement } from "./fresh-entitlement";
 
 export function syncRoutes(api: Api, ports: Ports): void {
   api.post(
     "/sync",
     {
       bodyLimit: LIMITS.syncBytes,
+      preHandler: freshEntitlement(ports),
       schema: {
         summary: "Apply a phone's changes, and send what it lacks",
         body: syncRequest,

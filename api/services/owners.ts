@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import type { Queries } from "../db/connection";
 import { deletedDogs, dogs, owners, users } from "../db/schema";
-import { takeTurn, updateRecord } from "../db/write-records";
+import { deleteRecord, takeTurn, updateRecord } from "../db/write-records";
 import { Problem } from "./problem";
 import { instantNow } from "./time";
 
@@ -60,6 +60,18 @@ export async function openDog(tx: Queries, dogId: string, userId: string): Promi
 export async function eraseDog(tx: Queries, dogId: string): Promise<void> {
   await tx.delete(dogs).where(eq(dogs.id, dogId));
   await tx.insert(deletedDogs).values({ id: dogId }).onConflictDoNothing();
+}
+
+/**
+ * The dog stays with its other people, whose longest-standing is then its keeper, or is erased when
+ * there are none. False when it wasn't this user's.
+ */
+export async function leaveDog(tx: Queries, dogId: string, userId: string): Promise<boolean> {
+  const turn = await takeTurn(tx, dogId, userId);
+  if (!turn) return false;
+  await deleteRecord(tx, { kind: "owner", dogId, id: turn.ownerId }, turn.version);
+  if ((await ownersOf(tx, dogId)).length === 0) await eraseDog(tx, dogId);
+  return true;
 }
 
 /** A new name also goes to each of the user's `owner` records, where other people read it. */

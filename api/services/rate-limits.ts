@@ -1,6 +1,8 @@
 import { LIMITS } from "@wagday/core";
+import { inArray } from "drizzle-orm";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
-import type { Database } from "../db/connection";
+import type { Database, Queries } from "../db/connection";
+import { rateLimits } from "../db/schema";
 import { Problem } from "./problem";
 import { fingerprint } from "./secrets";
 
@@ -38,6 +40,11 @@ export const ALLOWANCES = {
     points: LIMITS.scansPerDay,
     duration: DAY,
     detail: `Wagday takes up to ${LIMITS.scansPerDay} reports a day. Try again tomorrow.`,
+  },
+  receipts: {
+    points: 60,
+    duration: HOUR,
+    detail: "Too many purchases were checked this hour. Try again later.",
   },
 };
 
@@ -82,4 +89,10 @@ export async function spendOn<T>(
     }
     throw error;
   }
+}
+
+/** Removes every count that is kept for `who`. */
+export async function forgetSpending(tx: Queries, who: string): Promise<void> {
+  const keys = Object.keys(ALLOWANCES).map((allowance) => `${allowance}:${fingerprint(who)}`);
+  await tx.delete(rateLimits).where(inArray(rateLimits.key, keys));
 }

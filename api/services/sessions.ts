@@ -1,16 +1,17 @@
 import type { Entitlement, User } from "@wagday/core";
 import { eq, sql } from "drizzle-orm";
 import { oncePer, type Queries } from "../db/connection";
-import { dogs, owners, serverState, sessions, users } from "../db/schema";
+import { dogs, owners, serverState, sessions, subscriptions, users } from "../db/schema";
+import { entitlementOf, type Standing } from "./billing/entitlement";
 import { Problem } from "./problem";
 import { fingerprint } from "./secrets";
-import { instantNow } from "./time";
 
 /** Who is asking, with all that a sync with nothing new needs: one query answers it. */
 export interface Caller {
   tokenHash: string;
   user: User;
   entitlement: Entitlement;
+  subscriptions: Standing[];
   dogs: { id: string; counter: number }[];
   epoch: string;
 }
@@ -23,6 +24,12 @@ const callerQuery = oncePer((db: Queries) =>
         select coalesce(json_agg(${dogs} order by ${owners.joinedAt}), '[]')
         from ${owners} join ${dogs} on ${dogs.id} = ${owners.dogId}
         where ${owners.userId} = ${users.id})`,
+      subscriptions: sql<Standing[]>`(
+        select coalesce(json_agg(json_build_object(
+          'plan', ${subscriptions.plan}, 'state', ${subscriptions.state},
+          'expiresAt', ${subscriptions.expiresAt}, 'checkAt', ${subscriptions.checkAt},
+          'askingUntil', ${subscriptions.askingUntil})), '[]')
+        from ${subscriptions} where ${subscriptions.userId} = ${users.id})`,
       epoch: sql<string>`(select ${serverState.epoch} from ${serverState})`,
     })
     .from(sessions)
@@ -36,14 +43,7 @@ export async function loadCaller(db: Queries, tokenHash: string): Promise<Caller
   if (!found) throw new Problem(401, "Sign in to continue.");
   const { user } = found;
   if (!user) throw new Problem(410, "This account has been deleted.", { code: "account-deleted" });
-  const entitlement: Entitlement = {
-    userId: user.id,
-    status: user.trialEndsAt > instantNow() ? "trial" : "expired",
-    trialEndsAt: user.trialEndsAt,
-    plan: null,
-    expiresAt: null,
-  };
-  return { tokenHash, user, entitlement, dogs: found.dogs, epoch: found.epoch };
+  return { ...found, tokenHash, user, entitlement: entitlementOf(user, found.subscriptions) };
 }
 
 export const authenticate = (db: Queries, authorization = ""): Promise<Caller> =>

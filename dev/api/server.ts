@@ -7,6 +7,7 @@ import { connect, migrateDatabase } from "../../api/db/connection";
 import type { Api } from "../../api/routes/api";
 import type { Analyzer, Ports } from "../../api/services/ports";
 import { analyzerRoutes, sampleAnalyzer } from "./analyzers";
+import { entitlementRoutes, standInStore } from "./billing";
 import { openInbox, type Inbox, type ReceivedMail } from "./inbox";
 import { devRoutes } from "./routes";
 
@@ -52,6 +53,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     mailer: smtpMailer(inbox.smtpUrl, "Wagday <hello@wagday.example>"),
     photoFolder: await diskPhotoFolder(options.mediaDir),
     analyzer: options.analyzer ?? sampleAnalyzer,
+    stores: { apple: standInStore() },
     publicUrl: "",
     appLinks: { appUrl: options.appUrl ?? "/#/", androidCertFingerprints: [] },
   };
@@ -63,6 +65,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     methods: ["GET", "POST", "DELETE"],
   });
   devRoutes(api, ports, inbox);
+  entitlementRoutes(api, ports);
   if (!options.analyzer) analyzerRoutes(api);
   if (options.webBuild) serveWebBuild(api, options.webBuild);
   ports.publicUrl = await api.listen({

@@ -34,6 +34,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"environment" text NOT NULL,
+	"plan" text NOT NULL,
+	"state" text NOT NULL,
+	"expires_at" timestamptz NOT NULL,
+	"check_at" timestamptz,
+	"asking_until" timestamptz,
+	CONSTRAINT "subscriptions_store_id_pk" PRIMARY KEY("store","id")
+);
+--> statement-breakpoint
 CREATE TABLE "care_items" (
 	"dog_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -271,6 +284,7 @@ CREATE TABLE "server_state" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_items" ADD CONSTRAINT "care_items_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_revisions" ADD CONSTRAINT "care_revisions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -294,6 +308,7 @@ ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_user_id_users_id_f
 ALTER TABLE "deleted_records" ADD CONSTRAINT "deleted_records_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_proofs_email_index" ON "email_proofs" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "care_items_dog_id_version_index" ON "care_items" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "care_logs_dog_id_version_index" ON "care_logs" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "care_revisions_dog_id_version_index" ON "care_revisions" USING btree ("dog_id","version");--> statement-breakpoint

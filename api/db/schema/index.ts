@@ -1,4 +1,5 @@
 export * from "./accounts";
+export * from "./billing";
 export * from "./care";
 export * from "./dog";
 export * from "./routine";

@@ -1,4 +1,4 @@
-import { composeResult, TOO_UNCLEAR, type ScanArea, type ScanResult } from "@wagday/core";
+import { composeResult, isLocked, TOO_UNCLEAR, type ScanArea, type ScanResult } from "@wagday/core";
 import { isDarkOrBlank } from "../images";
 import { photoIdIn, readPhoto } from "../photos";
 import type { Analyzer, Ports } from "../ports";
@@ -32,6 +32,11 @@ export async function analyzeScan(
   { dogId, area, mediaUrl }: ScanRequest,
   cancelled: AbortSignal,
 ): Promise<ScanResult> {
+  if (isLocked(caller.entitlement, Date.now())) {
+    throw new Problem(402, "Scans need a Wagday plan. If you’re worried, phone your vet.", {
+      code: "locked",
+    });
+  }
   if (!ownsDog(caller, dogId)) throw noSuchDog();
   const jpeg = await readPhoto(ports, caller, photoIdIn(mediaUrl));
   const { analyzer } = ports;

@@ -1,5 +1,5 @@
 import type { DogPage, SyncReply, SyncRequest } from "@wagday/core";
-import type { Queries } from "../../db/connection";
+import { isMissingParent, type Queries } from "../../db/connection";
 import { PAGE_SIZE, readRecords } from "../../db/read-records";
 import { removeReleasedPhotos } from "../photos";
 import type { Ports } from "../ports";
@@ -32,6 +32,8 @@ export async function sync(ports: Ports, before: Caller, request: SyncRequest): 
     try {
       await applyChange(db, before.user.id, change);
     } catch (error) {
+      // If the account was deleted under this sync, this throws the 410 that says so.
+      if (isMissingParent(error)) await loadCaller(db, before.tokenHash);
       if (!(error instanceof Problem)) throw error;
       refused.push({ id: change.id, reason: error.message });
     }
