@@ -15,6 +15,7 @@ export * from "./dog/measurements";
 export * from "./dog/milestones";
 export * from "./emergencies";
 export * from "./entitlement";
+export * from "./health/entries";
 export * from "./input/birth";
 export * from "./input/code";
 export * from "./input/number";

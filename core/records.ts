@@ -27,7 +27,8 @@ export type DogPage = z.output<typeof schemas.dogPage>;
 export type ListedKind = Exclude<Kind, "dog">;
 
 /** A dog with its records, or with those of the days that the reader cares about. */
-export type DogFile = { dog: Dog } & { [K in ListedKind]: Stored<K>[] };
+export type DogFile = { dog: Dog } & RecordLists;
+export type RecordLists = { [K in ListedKind]: Stored<K>[] };
 
 export const emptyFile = (dog: Dog): DogFile => ({
   dog,

@@ -107,3 +107,14 @@ test("a late heartworm dose is never doubled, and past 14 days or unknown means 
   expect(adviceOn(known, "2027-03-25")).toMatch(/^Never double up.*phone your vet first/);
   expect(adviceOn(unknown, "2027-03-11")).toContain("phone your vet first");
 });
+
+test("an edit that leaves the date alone never changes what undo restores, or revives a one-off", () => {
+  const moved = edited(doneOn(withCare(), "2027-03-01"), { nextDue: "2027-03-13" });
+  expect(dueDate(undoLast(edited(doneOn(moved, "2027-03-12"), { time: "10:00" })))).toBe(
+    "2027-03-13",
+  );
+  const again = edited(doneOn(withCare({ intervalDays: null }), "2027-03-10"), {
+    nextDue: "2027-03-15",
+  });
+  expect(dueDate(edited(doneOn(again, "2027-03-15"), { title: "Renamed" }))).toBeNull();
+});

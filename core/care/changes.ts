@@ -25,21 +25,23 @@ export const addCare = (
     ...details,
   });
 
-export function editCare(
-  { item, lastLogs }: CareStatus,
+function scheduleAfterEdit(
+  { item, lastLogs, nextDue }: CareStatus,
   details: CareDetails,
-  today: Day,
-): Change[] {
+): Pick<CareItem, "nextDue" | "dueSetAfter"> {
+  const isUntouched =
+    details.nextDue === (nextDue ?? item.nextDue) && details.intervalDays === item.intervalDays;
+  if (isUntouched) return { nextDue: item.nextDue, dueSetAfter: item.dueSetAfter };
   // A date that the last log gives anyway isn't pinned, so that undoing the log still moves it back.
-  const fromLogs =
-    careStatus({ ...item, ...details, dueSetAfter: null }, lastLogs).nextDue ??
-    (item.dueSetAfter ? null : item.nextDue);
-  const schedule =
-    lastLogs[0] && fromLogs === details.nextDue
-      ? { nextDue: item.nextDue, dueSetAfter: null }
-      : { nextDue: details.nextDue, dueSetAfter: lastLogs[0]?.id ?? null };
-  const wanted = { ...details, ...schedule };
+  const fromLogs = careStatus({ ...item, ...details, dueSetAfter: null }, lastLogs).nextDue;
+  return lastLogs[0] && fromLogs === details.nextDue
+    ? { nextDue: item.nextDue, dueSetAfter: null }
+    : { nextDue: details.nextDue, dueSetAfter: lastLogs[0]?.id ?? null };
+}
 
+export function editCare(status: CareStatus, details: CareDetails, today: Day): Change[] {
+  const { item } = status;
+  const wanted = { ...details, ...scheduleAfterEdit(status, details) };
   const { nextDue, dueSetAfter, intervalDays } = item;
   const before = { nextDue, dueSetAfter, intervalDays };
   const movesSchedule = Object.keys(changedFields(item, wanted)).some((name) => name in before);

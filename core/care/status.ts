@@ -2,6 +2,7 @@ import { byDate, compareText, daysBetween, plusDays, type Day } from "../days";
 import type { CareItem, CareLog, DogFile } from "../records";
 import { revisionOn } from "../revisions";
 import { existedOn } from "../routine/tasks";
+import { isTreatment } from "./types";
 
 export interface CareStatus {
   item: CareItem;
@@ -46,6 +47,14 @@ export function careOverdueOn(file: DogFile, day: Day, today: Day): CareItem[] {
   });
 }
 
+/** What to say of an item that is still due on `day`: neutral, but never casual about a treatment. */
+export function dueAdvice(status: CareStatus, day: Day): string {
+  const { type } = status.item;
+  if (type === "vet_visit") return "Mark it done once you’ve been, or move the date.";
+  if (!isTreatment(type)) return "Whenever you both have a quiet moment.";
+  return lateHeartwormAdvice(status, day) ?? "Follow the product’s label.";
+}
+
 export function lateHeartwormAdvice(
   { item, nextDue, lastLogs }: CareStatus,
   today: Day,
@@ -57,3 +66,7 @@ export function lateHeartwormAdvice(
   const unknown = " If there was no earlier dose, or you don’t know when, phone your vet first.";
   return `Never double up. Up to 14 days late, follow the product’s label.${lastLogs.length > 0 ? "" : unknown}`;
 }
+
+/** The due date that logging `date` would leave. */
+export const dueAfter = ({ item, lastLogs }: CareStatus, date: Day): Day | null =>
+  careStatus(item, [...lastLogs, { careItemId: item.id, date } as CareLog]).nextDue;

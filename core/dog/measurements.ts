@@ -9,6 +9,12 @@ import type { Measure, WeightUnit } from "../vocabulary";
 export const USUAL_BREATHS_MAX = 30;
 const URGENT_BREATHS = 40;
 
+export const MEASURE_NAMES: Record<Measure, string> = {
+  weight: "Weight",
+  breaths: "Resting breaths",
+  shape: "Body shape",
+};
+
 export const SHAPE_STEPS = [
   "Very thin: ribs, spine and hips show from a distance",
   "Thin: ribs and spine are easy to see, with no fat to feel",

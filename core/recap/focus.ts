@@ -22,8 +22,14 @@ const TASK_IDEAS: Record<TaskCategory, string> = {
 const idea = (dog: Dog, heading: string, sentence: string): string =>
   `${heading.replace(/\s+/g, " ")}\n${fillIn(sentence, { ...PRONOUNS[dog.sex], name: dog.name })}`;
 
-export const freshStartIdea = (dog: Dog): string =>
-  idea(dog, "Begin with one small thing", "A single tick for {name} is all a new month needs.");
+/** Even a quiet month mentions a treatment that is waiting. */
+export function freshStartIdeas(dog: Dog, overdue: CareItem[]): string[] {
+  const treatments = overdue.filter(({ type }) => isTreatment(type)).slice(0, MOST_IDEAS - 1);
+  return [
+    ...treatments.map((item) => careIdea(dog, item)),
+    idea(dog, "Begin with one small thing", "A single tick for {name} makes a start."),
+  ];
+}
 
 function careIdea(dog: Dog, item: CareItem): string {
   if (item.type === "nail_trim")
@@ -77,6 +83,18 @@ export function focusIdeas(
         dog,
         "Share the breath counts",
         "One of {name}’s was above 30, which is one to mention to your vet.",
+      ),
+    );
+  }
+  const flagged = file.scan.find(
+    ({ date, result }) => days.includes(date) && result?.urgency && result.urgency !== "monitor",
+  );
+  if (flagged) {
+    ideas.push(
+      idea(
+        dog,
+        `Follow up on the ${flagged.area} scan`,
+        "It pointed to a vet. If they haven’t seen {name} yet, give them a call.",
       ),
     );
   }

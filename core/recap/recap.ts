@@ -3,7 +3,7 @@ import { changedFields, create, edit, type Change } from "../changes";
 import { daysFrom, firstDayOf, lastDayOf, monthOf, type Day, type Month } from "../days";
 import type { DogFile, Fields } from "../records";
 import { effortOver } from "./effort";
-import { focusIdeas, freshStartIdea } from "./focus";
+import { focusIdeas, freshStartIdeas } from "./focus";
 
 export type Recap = Fields<"recap">;
 
@@ -31,7 +31,7 @@ export function summariseMonth(file: DogFile, month: Month, today: Day): Recap {
     scans: file.scan.filter(inMonth).length,
   };
   if (isFreshStart(figures))
-    return { ...figures, completionRate: null, focus: [freshStartIdea(file.dog)] };
+    return { ...figures, completionRate: null, focus: freshStartIdeas(file.dog, overdue) };
 
   const efforts = effortOver(file, days, today);
   const expected = efforts.reduce((sum, effort) => sum + effort.expected, 0);
@@ -57,9 +57,9 @@ export function recapHeadline(recap: Recap, dogName: string): { title: string; t
   const rate = recap.completionRate;
   if (isFreshStart(recap))
     return { title: "A fresh start", text: `Any day is a good one to begin with ${dogName}.` };
-  if (rate !== null && rate >= 0.75)
+  if (rate !== null && rate >= 0.75 && recap.bestStreak > 2)
     return { title: "A lovely rhythm", text: `${dogName} can count on you, day after day.` };
-  if (rate !== null && rate >= 0.4)
+  if (rate !== null && rate >= 0.4 && recap.bestStreak > 1)
     return { title: "Steady and kind", text: `Plenty of good days for ${dogName}.` };
   return { title: "Every bit counted", text: `Each thing you did made ${dogName}’s day better.` };
 }

@@ -1,8 +1,8 @@
-import { currentCare, lateHeartwormAdvice, type CareStatus } from "../care/status";
+import { currentCare, dueAdvice, type CareStatus } from "../care/status";
 import type { Moment } from "../clock";
 import { daysBetween, plusDays, type Day } from "../days";
 import type { DogFile } from "../records";
-import type { QuietHours } from "./quiet-hours";
+import { afterQuietHours, type QuietHours } from "./quiet-hours";
 import { gentleInstant, type Reminder } from "./reminder";
 
 // They are scheduled ahead, since the app may not be opened while the item waits.
@@ -22,10 +22,8 @@ function remindAfter(intervalDays: number | null, daysLate: number): number[] {
   ];
 }
 
-function bodyOn(day: Day, status: CareStatus): string {
-  if (day === status.nextDue) return "It’s due today. Whenever you both have a quiet moment.";
-  return lateHeartwormAdvice(status, day) ?? "It’s still on the list, for when it suits you both.";
-}
+const bodyOn = (day: Day, status: CareStatus): string =>
+  `${day === status.nextDue ? "It’s due today." : "It’s still on the list."} ${dueAdvice(status, day)}`;
 
 export function careReminders(file: DogFile, quiet: QuietHours, now: Moment): Reminder[] {
   return currentCare(file).flatMap((status) => {
@@ -37,7 +35,7 @@ export function careReminders(file: DogFile, quiet: QuietHours, now: Moment): Re
         id: `care/${item.dogId}/${item.id}/${day}`,
         at: gentleInstant(day, item.time, quiet, now),
         title: `${item.title} for ${file.dog.name}`,
-        body: bodyOn(day, status),
+        body: bodyOn(plusDays(day, afterQuietHours(item.time, quiet).daysLater), status),
         target: { type: "care", dogId: item.dogId, careItemId: item.id, due },
       };
     });

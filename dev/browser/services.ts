@@ -3,9 +3,11 @@ import { showNote } from "@/lib/notes";
 import type { Services } from "@/lib/services";
 import { useLinks } from "@/stores/links";
 import { useSession } from "@/stores/session";
+import { devBilling } from "../stand-ins/billing";
 import { devNotifier } from "../stand-ins/notifier";
 import { DateTimeInput } from "./DateTimeInput";
 import { photoFiles } from "./photo-files";
+import { sharing } from "./sharing";
 
 interface WeekLocale {
   getWeekInfo(): { firstDay: number };
@@ -32,6 +34,8 @@ export function browserServices(apiUrl: string): Services {
   return {
     apiUrl,
     photoFiles,
+    sharing,
+    billing: devBilling,
     notifier: devNotifier,
     DateTimeInput,
     keystore: {

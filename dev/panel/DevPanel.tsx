@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ListRow } from "@/components/ListRow";
 import { Sheet } from "@/components/Sheet";
 import { services } from "@/lib/services";
+import { PlanSwitches } from "./PlanSwitches";
 import { ScheduledReminders } from "./ScheduledReminders";
 
 export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => (
@@ -14,6 +15,7 @@ export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => 
         title="Open the inbox"
         onPress={() => Linking.openURL(`${services.apiUrl}/dev/inbox`)}
       />
+      <PlanSwitches />
       <ScheduledReminders onOpen={onClose} />
     </Sheet>
   </SafeAreaProvider>

@@ -9,19 +9,23 @@ import { MonthGrid } from "@/components/care/MonthGrid";
 import { RemindersOff } from "@/components/care/RemindersOff";
 import { DogSwitcher } from "@/components/dog/DogSwitcher";
 import { NoDog } from "@/components/dog/NoDog";
+import { Pills } from "@/components/Pills";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { useSelectedDog } from "@/hooks/useDog";
 import { useStored } from "@/hooks/useStored";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { readMonth } from "@/lib/db/dog-files";
 import { formatDay } from "@/lib/format";
 import { useToday } from "@/stores/clock";
+import { selectDog } from "@/stores/preferences";
 import { useRecords } from "@/stores/records";
 
 export function CalendarScreen(): ReactElement {
   const today = useToday();
   const everyDog = useRecords((records) => records.files);
   const selectedDog = useSelectedDog();
+  const unlocked = useUnlocked();
   const [wantsAll, setWantsAll] = useState(false);
   const [isAdding, setAdding] = useState(false);
   // Null follows today past midnight.
@@ -59,7 +63,7 @@ export function CalendarScreen(): ReactElement {
   );
   const header = (
     <DogSwitcher all={{ selected: showsAll, onChange: setWantsAll }}>
-      <Button label="Add care" icon="plus" size="pill" onPress={() => setAdding(true)} />
+      <Button label="Add care" icon="plus" size="pill" onPress={unlocked(() => setAdding(true))} />
     </DogSwitcher>
   );
   return (
@@ -95,7 +99,19 @@ export function CalendarScreen(): ReactElement {
         )}
       </Card>
       {!showsAll && <CareList file={selectedDog} today={today} />}
-      {isAdding && <CareSheet file={selectedDog} startsOn={day} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <CareSheet file={selectedDog} startsOn={day} onClose={() => setAdding(false)}>
+          {showsAll && (
+            <Pills
+              label="Dog"
+              options={files.map((_, index) => index)}
+              nameOf={(index) => files[index]!.dog.name}
+              value={files.indexOf(selectedDog)}
+              onChange={(index) => selectDog(files[index]!.dog.id)}
+            />
+          )}
+        </CareSheet>
+      )}
     </Screen>
   );
 }

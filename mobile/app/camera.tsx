@@ -36,8 +36,8 @@ const cameraFailed = (): void =>
 
 export function CameraScreen({
   route,
-}: StaticScreenProps<ScanSubject & { replaces?: ScanDraft }>): ReactElement {
-  const { replaces, ...subject } = route.params;
+}: StaticScreenProps<ScanSubject & { retakes?: ScanDraft }>): ReactElement {
+  const { retakes, ...subject } = route.params;
   const navigation = useNavigation();
   const dog = useDog(subject.dogId)?.dog;
   const camera = useRef<CameraView>(null);
@@ -53,8 +53,14 @@ export function CameraScreen({
 
   async function open(draftId: string | null): Promise<void> {
     if (!draftId) return;
-    if (replaces && (await updateDraft(draftId, { answers: replaces.answers })))
-      await discardDraft(replaces);
+    // The dog's signs haven't changed. The old photo goes only if it was judged of no use.
+    if (
+      retakes &&
+      (await updateDraft(draftId, { answers: retakes.answers })) &&
+      retakes.result?.urgency === null
+    ) {
+      await discardDraft(retakes);
+    }
     navigation.dispatch(StackActions.replace("ScanDraft", { draftId, isNew: true }));
   }
   const shoot = (): unknown =>

@@ -69,6 +69,7 @@ export function CareItemScreen({
       {sheet === "edit" && <CareSheet file={file} status={status} onClose={close} />}
       {sheet === "backdate" && (
         <BackdateSheet
+          status={status}
           onSave={(date) => markCareDone({ ...file, careLog: logs ?? [] }, item, date)}
           onClose={close}
         />

@@ -29,6 +29,7 @@ import { Row, Share } from "@/components/Layout";
 import { LeaveGuard } from "@/components/LeaveGuard";
 import { Screen, TitleBar } from "@/components/Screen";
 import { useDog } from "@/hooks/useDog";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { dogForm, type DogFormValues } from "@/lib/forms/dog-form";
 import { actNow, newId } from "@/lib/now";
 import { useToday } from "@/stores/clock";
@@ -39,6 +40,7 @@ import { save, saveWithPhoto, type PhotoChoice } from "@/stores/saving";
 /** Adds a dog, or edits the one named. Nothing is saved until its suggestions are confirmed. */
 export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>): ReactElement {
   const navigation = useNavigation();
+  const unlocked = useUnlocked();
   const today = useToday();
   const { units } = useUser();
   const file = useDog(route.params.dogId);
@@ -78,7 +80,7 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
       )}
       <Button
         label={`Save ${name || "dog"}`}
-        onPress={form.handleSubmit((values) => setDetails(values))}
+        onPress={unlocked(form.handleSubmit((values) => setDetails(values)))}
       />
     </>
   );

@@ -16,6 +16,7 @@ import { CreditsScreen } from "./credits";
 import { DogFormScreen } from "./dog-form";
 import { NotificationTimesScreen } from "./notification-times";
 import { PastRecapScreen } from "./past-recap";
+import { PaywallScreen } from "./paywall";
 import { RecapScreen } from "./recap";
 import { SavedScanScreen } from "./saved-scan";
 import { ScanScreen } from "./scan";
@@ -84,6 +85,7 @@ const Stack = createNativeStackNavigator({
         ScanHistory: onDemand(() => ScanHistoryScreen),
         CompareScans: onDemand(() => CompareScansScreen),
         Worried: onDemand(() => WorriedScreen),
+        Paywall: onDemand(() => PaywallScreen),
         Credits: onDemand(() => CreditsScreen),
       },
     },

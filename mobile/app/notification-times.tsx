@@ -51,7 +51,7 @@ export function NotificationTimesScreen(): ReactElement {
           />
         </Share>
       </Wrap>
-      <FieldMessage hint="Reminders wait until these end. Medicine doses keep their time. For no quiet hours, set both the same." />
+      <FieldMessage hint="Calendar reminders wait until these end. Doses of a medicine in the journal keep their time. For no quiet hours, set both the same." />
       <Text role="heading" variant="cardTitle">
         Routine nudges
       </Text>

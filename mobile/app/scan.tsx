@@ -13,9 +13,11 @@ import { Tile } from "@/components/Tile";
 import { WorriedButton } from "@/components/worried/WorriedButton";
 import { AREA_GUIDES } from "@/constants/scan-areas";
 import { useSelectedDog } from "@/hooks/useDog";
+import { useUnlocked } from "@/hooks/useUnlocked";
 
 export function ScanScreen(): ReactElement {
   const navigation = useNavigation();
+  const unlocked = useUnlocked();
   const dog = useSelectedDog()?.dog;
   const header = (
     <DogSwitcher>
@@ -37,7 +39,7 @@ export function ScanScreen(): ReactElement {
               <Tile
                 key={area}
                 label={capitalise(area)}
-                onPress={() => navigation.navigate("Camera", { dogId: dog.id, area })}
+                onPress={unlocked(() => navigation.navigate("Camera", { dogId: dog.id, area }))}
               >
                 <Art source={AREA_GUIDES[area].art} width={68} height={68} />
               </Tile>

@@ -7,6 +7,7 @@ import { Art } from "@/components/Art";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Waiting } from "@/components/EmptyState";
+import { LegalLinks } from "@/components/LegalLinks";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { CodeField } from "@/components/sign-in/CodeField";
@@ -31,9 +32,12 @@ export function SignInScreen(): ReactElement {
   }
 
   const footer = (
-    <Text variant="secondary" color="textSoft" centered>
-      Your first {TRIAL_DAYS} days are free.
-    </Text>
+    <View>
+      <Text variant="secondary" color="textSoft" centered>
+        Your first {TRIAL_DAYS} days are free.
+      </Text>
+      <LegalLinks />
+    </View>
   );
   return (
     <Screen footer={footer}>

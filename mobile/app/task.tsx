@@ -12,6 +12,7 @@ import { TaskActions } from "@/components/task/TaskActions";
 import { TaskGuide } from "@/components/task/TaskGuide";
 import { TaskStatus } from "@/components/task/TaskStatus";
 import { useDog } from "@/hooks/useDog";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { useToday } from "@/stores/clock";
 import { save } from "@/stores/saving";
 
@@ -19,6 +20,7 @@ type Props = StaticScreenProps<{ dogId: string; taskId: string; day: Day }>;
 
 export function TaskScreen({ route }: Props): ReactElement {
   const { dogId, taskId, day } = route.params;
+  const unlocked = useUnlocked();
   const today = useToday();
   const file = useDog(dogId);
   const [isEditing, setEditing] = useState(false);
@@ -26,7 +28,11 @@ export function TaskScreen({ route }: Props): ReactElement {
   if (!file || !task) return <Gone />;
 
   const edit = !task.template && (
-    <IconButton label="Edit task" icon="pencil-outline" onPress={() => setEditing(true)} />
+    <IconButton
+      label="Edit task"
+      icon="pencil-outline"
+      onPress={unlocked(() => setEditing(true))}
+    />
   );
   return (
     <Screen
@@ -43,7 +49,7 @@ export function TaskScreen({ route }: Props): ReactElement {
           options={SLOTS}
           nameOf={capitalise}
           value={task.record.slot}
-          onChange={(slot) => save(changeTask(file, task, { slot }, today))}
+          onChange={unlocked((slot) => save(changeTask(file, task, { slot }, today)))}
         />
       </Labelled>
       {isEditing && <OwnTaskSheet file={file} task={task} onClose={() => setEditing(false)} />}

@@ -1,5 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useRef } from "react";
+import { useIsLocked } from "@/stores/entitlement";
 import { useRecords } from "@/stores/records";
 import { useSession } from "@/stores/session";
 import { startUpkeep } from "@/stores/upkeep";
@@ -18,10 +19,24 @@ function useFirstScreen(): void {
   }, [hasHeard, isFresh, navigation]);
 }
 
+/** Shows the paywall once each time the app is found locked, but never over another screen. */
+function usePaywallWhenLocked(): void {
+  const navigation = useNavigation();
+  const isLocked = useIsLocked();
+  const hasShown = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (isLocked && !hasShown.current) navigation.navigate("Paywall");
+      hasShown.current = isLocked;
+    }, [isLocked, navigation]),
+  );
+}
+
 /** What runs behind the tabs. It starts once they are drawn, so Today never waits for it. */
 export function useSignedInLife(): void {
   const account = useRecords((records) => records.account);
   useEffect(() => (account ? startUpkeep(account) : undefined), [account]);
   useFirstScreen();
+  usePaywallWhenLocked();
   useReminderTaps();
 }

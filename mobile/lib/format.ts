@@ -46,3 +46,8 @@ export function localUnits(): WeightUnit {
   const { measurementSystem, regionCode } = getLocales()[0];
   return (measurementSystem ?? regionCode?.toLowerCase()) === "us" ? "lb" : "kg";
 }
+
+export const formatMoney = (amount: number, currency: string): string =>
+  new Intl.NumberFormat(getLocales()[0].languageTag, { style: "currency", currency }).format(
+    amount,
+  );

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { type Billing } from "./billing";
 import { type Notifier } from "./notifier";
 
 export interface Keystore {
@@ -18,6 +19,15 @@ export interface PhotoFiles {
   removeFolder(folder: string): Promise<void>;
 }
 
+/** The phone's share sheet. */
+export interface Sharing {
+  shareFile(name: string, mimeType: string, contents: string): Promise<void>;
+  sharePdf(name: string, html: string): Promise<void>;
+  shareText(message: string): Promise<void>;
+  /** Removes any file that sharing left behind. */
+  forget(): void;
+}
+
 export interface DateTimeInputProps {
   mode: "date" | "time";
   label: string;
@@ -31,6 +41,8 @@ export interface Services {
   apiUrl: string;
   keystore: Keystore;
   photoFiles: PhotoFiles;
+  sharing: Sharing;
+  billing: Billing;
   notifier: Notifier;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** 0 is Sunday. */

@@ -1,5 +1,6 @@
 import {
   careStatus,
+  dueAfter,
   isTreatment,
   logCare,
   type CareItem,
@@ -16,7 +17,7 @@ export async function markCareDone(file: DogFile, item: CareItem, date: Day): Pr
   const sameDay = file.careLog.filter((log) => log.careItemId === item.id && log.date === date);
   if (myDeeds(file, sameDay).length > 0) return true;
   const act = actNow();
-  const { nextDue } = careStatus(item, [...file.careLog, { careItemId: item.id, date } as CareLog]);
+  const nextDue = dueAfter(careStatus(item, file.careLog), date);
   return saveDeed(logCare(item, date, act), {
     title: `${item.title}: done.`,
     text: nextDue

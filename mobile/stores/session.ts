@@ -1,11 +1,13 @@
 import type { User } from "@wagday/core";
 import { Image } from "expo-image";
 import { create } from "zustand";
+import { eraseAccount } from "@/lib/api/account";
 import { revokeSession, verifyProof, type Proof } from "@/lib/api/auth";
 import { deleteOwnerDatabase, openOwnerDatabase, ownerKeyFor } from "@/lib/db/owner-database";
 import { storeUser } from "@/lib/db/snapshot";
 import { localUnits } from "@/lib/format";
 import { services } from "@/lib/services";
+import { forgetEntitlement, useEntitlement } from "./entitlement";
 import { finishTour, forgetOwnerPreferences, usePreferences } from "./preferences";
 import { currentAccount, reloadRecords, useRecords, type Account } from "./records";
 import { clearReminders } from "./reminders";
@@ -48,6 +50,7 @@ async function closeAccount(endedFor: string | null): Promise<void> {
   stopSyncing();
   useSession.setState({ phase: "signed-out", endedFor });
   useRecords.setState(useRecords.getInitialState());
+  forgetEntitlement();
   await services.keystore.clear();
   await db.close();
 }
@@ -58,6 +61,7 @@ export async function clearPhone(): Promise<void> {
   if (!account) return;
   await closeAccount(null);
   forgetOwnerPreferences();
+  services.sharing.forget();
   await Promise.all([
     deleteOwnerDatabase(account.ownerKey),
     services.photoFiles.removeFolder(account.ownerKey),
@@ -73,6 +77,7 @@ export async function restoreSession(): Promise<void> {
     const [secret] = await Promise.all([
       services.keystore.read(),
       usePreferences.persist.rehydrate(),
+      useEntitlement.persist.rehydrate(),
     ]);
     if (secret && usePreferences.getState().tourSeen) {
       await openAccount(JSON.parse(secret));
@@ -106,4 +111,9 @@ export async function signOut(): Promise<void> {
   await clearPhone();
   // Offline, the server keeps a session whose token no longer exists anywhere.
   await revokeSession(connection).catch(() => {});
+}
+
+export async function deleteAccount(): Promise<void> {
+  await eraseAccount(currentAccount().connection);
+  await clearPhone();
 }

@@ -6,6 +6,7 @@ import { services } from "@/lib/services";
 import { exchange } from "@/lib/sync/exchange";
 import { removeSpentFiles, sendNextPhoto, type PhotoContext } from "@/lib/sync/photos";
 import { createWorker, type Worker } from "@/lib/sync/worker";
+import { hearEntitlement } from "./entitlement";
 import { isCurrent, reloadRecords, type Account } from "./records";
 
 interface SyncState {
@@ -31,12 +32,13 @@ export function startSyncing(account: Account, onRejected: (status: 401 | 410) =
 
   const records = createWorker(
     async () => {
-      const { changed, again } = await exchange({
+      const { reply, changed, again } = await exchange({
         db,
         newId,
         post: (request) => postSync(connection, request),
       });
       if (!isCurrent(account)) return false;
+      hearEntitlement(reply.entitlement);
       if (changed) {
         await reloadRecords(account);
         await removeSpentFiles(photoContext);

@@ -6,6 +6,7 @@ import { newId } from "@/lib/now";
 import { updateRecaps } from "@/lib/recaps";
 import { createWorker } from "@/lib/sync/worker";
 import { advanceClock, useClock } from "./clock";
+import { checkEntitlement, startBilling } from "./entitlement";
 import { reloadRecords, useRecords, type Account } from "./records";
 import { refreshReminders } from "./reminders";
 import { AFTER_PAINT_MS, save } from "./saving";
@@ -44,6 +45,7 @@ export function startUpkeep(account: Account): () => void {
   function catchUp(): void {
     void syncNow();
     void refreshReminders();
+    void checkEntitlement();
   }
   const resume = AppState.addEventListener("change", (state) => {
     if (state !== "active") return;
@@ -58,6 +60,7 @@ export function startUpkeep(account: Account): () => void {
     () => network.remove(),
     generator.stop,
     openDrafts(account),
+    startBilling(account),
     tickEachMinute(),
     useClock.subscribe((clock, before) => clock.day !== before.day && catchUp()),
     useSync.subscribe(({ hasTried }) => hasTried && generator.run()),

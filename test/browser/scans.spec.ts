@@ -32,7 +32,7 @@ test("acceptance 8: an offline ear photo is kept as a draft, and Retry gives its
   await phone.sees(/sample/i);
   await phone.audit("scan-result");
   await phone.tap("Save to history");
-  await expect(earRows(phone)).toHaveAccessibleName(/Monitor/);
+  await expect(earRows(phone)).toHaveAccessibleName(/Monitor.*pale wax/);
 });
 
 test("acceptance 9: with the camera denied, the explanation offers the gallery and Settings", async ({
@@ -94,6 +94,11 @@ test("with no dog in the photo there is no urgency, until a warning sign sets on
   await answerYes(phone, 0);
   await expect(urgency(phone)).toHaveAccessibleName("Urgency: Consider vet");
   await phone.audit("warning-signs");
+  await phone.tap("Take another photo");
+  await phone.page.waitForFunction(() => document.querySelector("video")?.readyState === 4);
+  await phone.tap("Take photo");
+  await phone.tap("Keep for later");
+  await expect(urgency(phone)).toHaveAccessibleName("Urgency: Consider vet");
   await answerYes(phone, 2);
   await phone.sees("Call a vet now for any of these");
 });

@@ -49,3 +49,4 @@ jest.mock("expo-localization", () => ({
 }));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock("expo-notifications", () => jest.requireActual("./expo-notifications"));
+jest.mock("expo-iap", () => jest.requireActual("./expo-iap"));

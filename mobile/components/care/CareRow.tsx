@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import {
   capitalise,
   describeRepeat,
+  dueAdvice,
   isTreatment,
-  lateHeartwormAdvice,
   type CareEntry,
   type CareType,
   type Day,
@@ -29,8 +29,7 @@ function detailOf({ item, state, status }: CareEntry, today: Day): string {
       nextDue ? `${repeat} · next ${formatRelative(nextDue, today, "on ")}` : repeat,
     );
   if (state !== "due" || nextDue === today) return `${formatClock(item.time)} · ${repeat}`;
-  const advice = lateHeartwormAdvice(status, today) ?? "Whenever you both have a quiet moment.";
-  return `Since ${formatRelative(nextDue!, today)}. ${advice}`;
+  return `Since ${formatRelative(nextDue!, today)}. ${dueAdvice(status, today)}`;
 }
 
 interface Props {
@@ -58,7 +57,7 @@ export function CareRow({ file, entry, namesDog }: Props): ReactElement {
         (() => navigation.navigate("CareItem", { dogId: item.dogId, careItemId: item.id }))
       }
     >
-      {(state === "due" || state === "done") && (
+      {status && (state === "due" || state === "done") && (
         <CheckBox label={title} checked={state === "done"} onPress={toggle} />
       )}
     </StripedRow>

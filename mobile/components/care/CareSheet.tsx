@@ -13,7 +13,7 @@ import {
   type DogFile,
 } from "@wagday/core";
 import { typedRepeat } from "@wagday/core/schemas";
-import type { ReactElement } from "react";
+import { type ReactElement, type ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { FormDateTime, FormText, FormToggle } from "@/components/FormFields";
@@ -26,7 +26,7 @@ import {
   valuesForType,
 } from "@/lib/forms/care-form";
 import { actNow } from "@/lib/now";
-import { useToday } from "@/stores/clock";
+import { useClock, useToday } from "@/stores/clock";
 import { useUser } from "@/stores/records";
 import { askToRemind } from "@/stores/reminders";
 import { save } from "@/stores/saving";
@@ -38,10 +38,12 @@ interface Props {
   /** The item to change. A new one is added without it. */
   status?: CareStatus;
   startsOn?: Day;
+  /** Goes above the form. */
+  children?: ReactNode;
   onClose: () => void;
 }
 
-export function CareSheet({ file, status, startsOn, onClose }: Props): ReactElement {
+export function CareSheet({ file, status, startsOn, children, onClose }: Props): ReactElement {
   const { dog } = file;
   const today = useToday();
   const user = useUser();
@@ -50,7 +52,11 @@ export function CareSheet({ file, status, startsOn, onClose }: Props): ReactElem
     defaultValues: careFormDefaults(dog, status, startsOn ?? today, today),
   });
   const { isDirty, dirtyFields, errors, isSubmitted: shouldValidate } = formState;
-  const [type, time, repeat] = useWatch({ control, name: ["type", "time", "intervalDays"] });
+  const [type, date, time, repeat] = useWatch({
+    control,
+    name: ["type", "nextDue", "time", "intervalDays"],
+  });
+  const hasPassed = useClock((clock) => date + time <= clock.day + clock.time);
 
   function changeType(chosen: CareType): void {
     const { title, intervalDays } = valuesForType(chosen, dog, today);
@@ -96,6 +102,7 @@ export function CareSheet({ file, status, startsOn, onClose }: Props): ReactElem
         />
       }
     >
+      {children}
       {!status && <CareTypeTiles value={type} onChange={changeType} />}
       <FormText control={control} name="title" label="Title" />
       <Wrap>
@@ -122,7 +129,12 @@ export function CareSheet({ file, status, startsOn, onClose }: Props): ReactElem
         name="remind"
         icon="bell-outline"
         label="Remind me"
-        detail={quietHoursNote(time, user) ?? "Never during your quiet hours."}
+        detail={
+          quietHoursNote(time, user) ??
+          (hasPassed
+            ? "That time has passed, so a follow-up comes first."
+            : "Never during your quiet hours.")
+        }
       />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import {
   capitalise,
   CARE_NAMES,
   describeRepeat,
+  isTreatment,
   lateHeartwormAdvice,
   momentAt,
   type CareStatus,
@@ -24,7 +25,7 @@ export function CareSummary({
   status: CareStatus;
   dogName: string;
 }): ReactElement {
-  const { item, nextDue } = status;
+  const { item, nextDue, lastLogs } = status;
   const { day: today, timeZone } = useClock();
   const remindAt = useReminders(
     ({ scheduled }) =>
@@ -54,6 +55,12 @@ export function CareSummary({
       {advice && (
         <Notice tone="warm" icon="stethoscope" title="About a late dose">
           {advice}
+        </Notice>
+      )}
+      {isTreatment(item.type) && lastLogs[0] && nextDue && nextDue > today && (
+        <Notice icon="pill">
+          Last given {formatRelative(lastLogs[0].date, today, "on ")}, so it isn’t due yet. Never
+          double up.
         </Notice>
       )}
       {item.remind && <RemindersOff />}

@@ -2,12 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState, Waiting } from "@/components/EmptyState";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { useRecords } from "@/stores/records";
 import { syncNow, useSync } from "@/stores/sync";
 
 /** What a tab shows without a dog. A new phone first waits to hear whether the owner has any. */
 export function NoDog({ title }: { title: string }): ReactElement {
   const navigation = useNavigation();
+  const unlocked = useUnlocked();
   const isFetching = useRecords(
     (records) => !records.hasEverSynced || records.arrivingDogIds.length > 0,
   );
@@ -28,7 +30,11 @@ export function NoDog({ title }: { title: string }): ReactElement {
       title={title}
       text="A name, an age and a best guess at the breed are plenty to begin with."
     >
-      <Button label="Add your dog" icon="plus" onPress={() => navigation.navigate("DogForm", {})} />
+      <Button
+        label="Add your dog"
+        icon="plus"
+        onPress={unlocked(() => navigation.navigate("DogForm", {}))}
+      />
     </EmptyState>
   );
 }

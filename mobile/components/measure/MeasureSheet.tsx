@@ -1,4 +1,4 @@
-import { readMeasure, type Measure } from "@wagday/core";
+import { MEASURE_NAMES, readMeasure, type Measure } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { FieldMessage } from "@/components/Field";
@@ -7,12 +7,6 @@ import { TextField } from "@/components/TextField";
 import { useUser } from "@/stores/records";
 import { BreathNote } from "./BreathNote";
 import { ShapeScale } from "./ShapeScale";
-
-export const MEASURE_NAMES: Record<Measure, string> = {
-  weight: "Weight",
-  breaths: "Resting breaths",
-  shape: "Body shape",
-};
 
 interface Props {
   type: Measure;

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { RemoveButton } from "@/components/ConfirmSheet";
 import { Photo } from "@/components/Photo";
@@ -8,6 +9,7 @@ import { Sheet } from "@/components/Sheet";
 import { AREA_GUIDES } from "@/constants/scan-areas";
 import { useAnalysis } from "@/hooks/useAnalysis";
 import { useKeptPhoto } from "@/hooks/usePhoto";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { showNote } from "@/lib/notes";
 import { discardDraft, type ScanDraft } from "@/stores/scan-drafts";
 import { resultOf, saveScan } from "@/stores/scanning";
@@ -32,6 +34,7 @@ interface Props {
 /** A draft from its wait to its result, and each way that can go wrong. */
 export function DraftFlow({ draft, dogName, isNew }: Props): ReactElement {
   const navigation = useNavigation();
+  const unlocked = useUnlocked();
   const photo = useKeptPhoto(draft.file);
   const { startedAt, trouble, start, stop } = useAnalysis(draft, isNew);
   const result = resultOf(draft);
@@ -51,26 +54,34 @@ export function DraftFlow({ draft, dogName, isNew }: Props): ReactElement {
   async function keep(): Promise<void> {
     if (await saveScan(draft)) showNote({ title: "Saved to history." });
   }
-  // A photo that gave a result stays as a draft. One that gave none makes way for the new one.
   const retake = (): void =>
     navigation.dispatch(
       StackActions.replace("Camera", {
         dogId: draft.dogId,
         area: draft.area,
-        replaces: draft.result?.urgency ? undefined : draft,
+        retakes: draft,
       }),
     );
-  const retry = <Button label="Retry" onPress={start} />;
+  const retry = <Button label="Retry" onPress={unlocked(start)} />;
 
-  const footer = (
+  const needsRetake = !!draft.result && !result?.urgency;
+  const another = (
+    <Button
+      label="Take another photo"
+      variant={needsRetake ? "primary" : "text"}
+      onPress={unlocked(retake)}
+    />
+  );
+  const footer = needsRetake ? (
+    another
+  ) : draft.result ? (
+    <Button label="Save to history" onPress={keep} />
+  ) : (
+    retry
+  );
+  const lesserActions = (
     <>
-      {!draft.result && retry}
-      {draft.result && result?.urgency && <Button label="Save to history" onPress={keep} />}
-      <Button
-        label="Take another photo"
-        variant={draft.result && !result?.urgency ? "primary" : "text"}
-        onPress={retake}
-      />
+      {!needsRetake && another}
       {draft.result && <ReportButton subject={draft} result={draft.result} />}
       <RemoveButton
         label="Discard"
@@ -82,13 +93,14 @@ export function DraftFlow({ draft, dogName, isNew }: Props): ReactElement {
     </>
   );
   return (
-    <Screen header={<TitleBar title={title} />} footer={footer}>
+    <Screen header={<TitleBar title={title} />} footer={footer} pinsFooter>
       {result ? (
         <ResultView subject={draft} result={result} photo={photo} />
       ) : (
         <Photo source={photo} size="100%" label={`Your photo of ${title}`} />
       )}
       <WarningSigns draft={draft} dogName={dogName} />
+      <View>{lesserActions}</View>
       {trouble && (
         <Sheet
           picture={TROUBLE_ICONS[trouble.kind]}

@@ -11,6 +11,7 @@ import { useKeptPhoto, usePhoto } from "@/hooks/usePhoto";
 import { formatRelative } from "@/lib/format";
 import { useToday } from "@/stores/clock";
 import type { ScanDraft } from "@/stores/scan-drafts";
+import { resultOf } from "@/stores/scanning";
 
 export const urgencyChip = (result: ScanResult | null): ChipProps => ({
   text: result?.emergency ? "Vet now" : result?.urgency ? URGENCY_NAMES[result.urgency] : "Unclear",
@@ -28,8 +29,12 @@ export function ScanRow({ scan, onPress, children }: Props): ReactElement {
   const isDraft = "file" in scan;
   const kept = useKeptPhoto(isDraft ? scan.file : undefined);
   const saved = usePhoto("scan", isDraft ? undefined : scan);
-  const chip = isDraft ? { text: scan.result ? "Not saved" : "Draft" } : urgencyChip(scan.result);
-  const detail = [capitalise(formatRelative(scan.date, today)), scan.result?.observations[0]]
+  const result = isDraft ? resultOf(scan) : scan.result;
+  const chip = isDraft && !result ? { text: "Draft" } : urgencyChip(result);
+  const detail = [
+    capitalise(formatRelative(scan.date, today)),
+    isDraft ? "Not saved yet" : result?.observations[0],
+  ]
     .filter(Boolean)
     .join(" · ");
   const content = (

@@ -43,7 +43,7 @@ export function UrgencyCard({
           </Text>
         </Share>
       </Row>
-      {result.urgency && (
+      {result.urgency && !result.emergency && (
         <Row
           accessible
           role="img"

@@ -9,6 +9,7 @@ import { Wrap } from "@/components/Layout";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { useTheme } from "@/hooks/useTheme";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { showNote } from "@/lib/notes";
 import { useRecords } from "@/stores/records";
 
@@ -17,6 +18,7 @@ const AVATAR = 52;
 export function DogsCard(): ReactElement {
   const theme = useTheme();
   const navigation = useNavigation();
+  const unlocked = useUnlocked();
   const files = useRecords((records) => records.files);
 
   function addDog(): void {
@@ -40,7 +42,7 @@ export function DogsCard(): ReactElement {
             </Text>
           </Tap>
         ))}
-        <Tap label="Add a dog" onPress={addDog} style={styles.dog}>
+        <Tap label="Add a dog" onPress={unlocked(addDog)} style={styles.dog}>
           <View style={[styles.add, { borderColor: theme.outline }]}>
             <Icon name="plus" size={24} color="accent" />
           </View>

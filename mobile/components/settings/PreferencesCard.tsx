@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { SLOTS, WEIGHT_UNITS } from "@wagday/core";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Layout";
 import { Divided, ListRow } from "@/components/ListRow";
 import { Segments } from "@/components/Segments";
+import { SheetRow } from "@/components/SheetRow";
 import { Text } from "@/components/Text";
 import { formatClock } from "@/lib/format";
 import { useUser } from "@/stores/records";
@@ -15,7 +16,6 @@ import { NameSheet } from "./NameSheet";
 
 export function PreferencesCard(): ReactElement {
   const user = useUser();
-  const [isNaming, setNaming] = useState(false);
   const navigation = useNavigation();
   const { quietHoursStart: start, quietHoursEnd: end } = user;
   const nudges = SLOTS.filter((slot) => user[`${slot}Nudge`]).length;
@@ -23,11 +23,11 @@ export function PreferencesCard(): ReactElement {
   return (
     <Card icon="tune-variant" label="Preferences">
       <Divided>
-        <ListRow
+        <SheetRow
           icon="account-outline"
           title="Your name"
           value={user.name || "Not set"}
-          onPress={() => setNaming(true)}
+          sheet={(close) => <NameSheet onClose={close} />}
         />
         <ListRow
           icon="bell-outline"
@@ -55,7 +55,6 @@ export function PreferencesCard(): ReactElement {
           </View>
         </Row>
       </Divided>
-      {isNaming && <NameSheet onClose={() => setNaming(false)} />}
     </Card>
   );
 }

@@ -7,9 +7,11 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Disc, Row, Share, Wrap } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { FoodSheet } from "./FoodSheet";
 
 export function PortionCard({ dog, portion }: { dog: Dog; portion: Portion }): ReactElement {
+  const unlocked = useUnlocked();
   const [isEditing, setEditing] = useState(false);
   const hasFigures = dog.dailyFood ?? dog.kcalPerCup ?? dog.kcalPerKg;
   return (
@@ -38,7 +40,7 @@ export function PortionCard({ dog, portion }: { dog: Dog; portion: Portion }): R
         label={`${hasFigures ? "Change" : "Add"} the bag’s figures`}
         variant="plain"
         size="compact"
-        onPress={() => setEditing(true)}
+        onPress={unlocked(() => setEditing(true))}
       />
       {isEditing && (
         <FoodSheet

@@ -18,6 +18,7 @@ import { MeasureSheet } from "@/components/measure/MeasureSheet";
 import { actNow } from "@/lib/now";
 import { useToday } from "@/stores/clock";
 import { myDeeds } from "@/stores/deeds";
+import { useIsLocked } from "@/stores/entitlement";
 import { hideTask, logValue, tick, toggleTick } from "@/stores/routine";
 import { save } from "@/stores/saving";
 
@@ -39,6 +40,7 @@ export function TaskActions({
 }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const isLocked = useIsLocked();
   const [isLogging, setLogging] = useState(false);
   const { state, template } = task;
   const measure = task.portion ? "weight" : template?.measure;
@@ -49,6 +51,28 @@ export function TaskActions({
   }
   const leaveWith = (changes: Change[]): Promise<void> => thenLeave(save(changes));
 
+  const removal = !template && day === today && (
+    <RemoveButton
+      label="Remove this task"
+      title={`Remove “${task.title}”?`}
+      text="It leaves the routine from today. Past days keep their ticks."
+      confirmLabel="Remove task"
+      onConfirm={() => leaveWith(changeTask(file, task, { endedOn: today }, today))}
+    />
+  );
+
+  if (isLocked) {
+    return (
+      <>
+        <Button
+          label="See plans"
+          icon="lock-outline"
+          onPress={() => navigation.navigate("Paywall")}
+        />
+        {removal}
+      </>
+    );
+  }
   if (!task.record.enabled && day === today) {
     return (
       <Button
@@ -113,15 +137,7 @@ export function TaskActions({
           />
         )}
       </Wrap>
-      {!template && day === today && (
-        <RemoveButton
-          label="Remove this task"
-          title={`Remove “${task.title}”?`}
-          text="It leaves the routine from today. Past days keep their ticks."
-          confirmLabel="Remove task"
-          onConfirm={() => leaveWith(changeTask(file, task, { endedOn: today }, today))}
-        />
-      )}
+      {removal}
       {isLogging && measure && (
         <MeasureSheet
           type={measure}

@@ -8,10 +8,12 @@ import {
   type DogFile,
 } from "@wagday/core";
 import { useState, type ReactElement } from "react";
+import { TrialNote } from "@/components/billing/TrialNote";
 import { Button } from "@/components/Button";
 import { CareRow } from "@/components/care/CareRow";
 import { RemindersOff } from "@/components/care/RemindersOff";
 import { OwnTaskSheet } from "@/components/task/OwnTaskSheet";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { useToday } from "@/stores/clock";
 import { DayHeading } from "./DayHeading";
 import { DogNews } from "./DogNews";
@@ -28,6 +30,7 @@ interface Props {
 
 export function DogDay({ file, day, stepBack }: Props): ReactElement {
   const today = useToday();
+  const unlocked = useUnlocked();
   const [isAdding, setAdding] = useState(false);
 
   const tasks = planDay(file, day);
@@ -61,6 +64,7 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
         onStep={stepBack}
         {...tally(entries)}
       />
+      <TrialNote />
       <SyncStatus />
       <RemindersOff onlyIfUnasked />
       <DogNews file={file} />
@@ -74,7 +78,7 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
             label="Add your own task"
             icon="plus"
             variant="text"
-            onPress={() => setAdding(true)}
+            onPress={unlocked(() => setAdding(true))}
           />
         </>
       ) : (

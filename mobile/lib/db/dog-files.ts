@@ -71,3 +71,9 @@ export async function readMonth(
   ];
   return toDogFiles(await selectJson(sql, query, params));
 }
+
+export async function readEverything(sql: Sql): Promise<DogFile[]> {
+  return toDogFiles(
+    await selectJson(sql, `SELECT ${AS_ROWS} FROM records WHERE fields IS NOT NULL`),
+  );
+}
