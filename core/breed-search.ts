@@ -1,5 +1,6 @@
 import { distance } from "fastest-levenshtein";
 import { BREEDS, type Breed } from "./breeds";
+import { fold } from "./words";
 
 /** A breed's name, or one of its aliases. */
 interface Label {
@@ -118,14 +119,6 @@ function buildIndex(): SearchIndex {
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ breed }) => breed);
   return { alphabetical, words: [...allWords], terms: [...placesByTerm.keys()], placesByTerm };
-}
-
-/** Lower case, without accents or apostrophes. */
-function fold(text: string): string {
-  return text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .toLowerCase();
 }
 
 function toWords(text: string): string[] {

@@ -10,6 +10,7 @@ export const LIMITS = {
   careItemsPerDog: 200,
   /** iOS keeps only 64. */
   reminders: 60,
+  dosesPerDay: 6,
   nameLength: 30,
   titleLength: 80,
   noteLength: 5000,

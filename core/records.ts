@@ -14,6 +14,9 @@ export type Completion = Stored<"completion">;
 export type Measurement = Stored<"measurement">;
 export type CareItem = Stored<"careItem">;
 export type CareLog = Stored<"careLog">;
+export type Medicine = Stored<"medicine">;
+export type Vaccine = Stored<"vaccine">;
+export type Note = Stored<"note">;
 export type Scan = Stored<"scan">;
 export type ScanResult = z.output<typeof schemas.scanResult>;
 
@@ -45,6 +48,11 @@ export const emptyFile = (dog: Dog): DogFile => ({
   careLog: [],
   recap: [],
   scan: [],
+  medicine: [],
+  medicineRevision: [],
+  dose: [],
+  vaccine: [],
+  note: [],
 });
 
 /** Stands in `by` when a phone sends someone else's record back to a restored server. */

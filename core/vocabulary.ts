@@ -30,6 +30,7 @@ export const CARE_TYPES = [
 export const SCAN_AREAS = ["ears", "eyes", "teeth", "coat", "paws", "skin"] as const;
 /** Lowest first. */
 export const URGENCIES = ["monitor", "consider_vet", "vet_soon"] as const;
+export const NOTE_TYPES = ["general", "illness", "vet_visit"] as const;
 
 export type Size = (typeof SIZES)[number];
 export type Coat = (typeof COATS)[number];
@@ -45,3 +46,4 @@ export type Measure = (typeof MEASURES)[number];
 export type CareType = (typeof CARE_TYPES)[number];
 export type ScanArea = (typeof SCAN_AREAS)[number];
 export type Urgency = (typeof URGENCIES)[number];
+export type NoteType = (typeof NOTE_TYPES)[number];

@@ -28,3 +28,10 @@ export const fillIn = (text: string, words: Record<string, string>): string =>
     const word = words[first.toLowerCase() + rest] ?? whole;
     return first === first.toLowerCase() ? word : capitalise(word);
   });
+
+/** For matching: lower case, without accents or apostrophes. */
+export const fold = (text: string): string =>
+  text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f'’]/g, "")
+    .toLowerCase();

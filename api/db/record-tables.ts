@@ -20,4 +20,9 @@ export const RECORD_TABLES: Record<Kind, RecordTable> = {
   careLog: schema.careLogs,
   recap: schema.recaps,
   scan: schema.scans,
+  medicine: schema.medicines,
+  medicineRevision: schema.medicineRevisions,
+  dose: schema.doses,
+  vaccine: schema.vaccines,
+  note: schema.notes,
 } satisfies { [K in Kind]: Record<keyof Fields<K>, PgColumn> };

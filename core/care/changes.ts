@@ -1,9 +1,9 @@
-import { changedFields, create, edit, type Act, type Change } from "../changes";
+import { create, edit, type Act, type Change } from "../changes";
 import { instantOf } from "../clock";
 import { plusDays, type Day } from "../days";
 import { ageInWeeks } from "../dog/age";
-import type { CareItem, DogFile } from "../records";
-import { revisionId } from "../revisions";
+import { type CareItem, type DogFile, type Kind } from "../records";
+import { revise } from "../revisions";
 import type { CareType } from "../vocabulary";
 import { careStatus, type CareStatus } from "./status";
 import { CARE_NAMES, DEFAULT_CARE_TIME, intervalAdvice } from "./types";
@@ -22,6 +22,7 @@ export const addCare = (
     dueSetAfter: null,
     addedOn: act.day,
     endedOn: null,
+    vaccineName: null,
     ...details,
   });
 
@@ -43,29 +44,37 @@ export function editCare(status: CareStatus, details: CareDetails, today: Day): 
   const { item } = status;
   const wanted = { ...details, ...scheduleAfterEdit(status, details) };
   const { nextDue, dueSetAfter, intervalDays } = item;
-  const before = { nextDue, dueSetAfter, intervalDays };
-  const movesSchedule = Object.keys(changedFields(item, wanted)).some((name) => name in before);
-  const revision = { ...before, careItemId: item.id, date: today };
-  return [
-    ...(movesSchedule
-      ? [create("careRevision", item.dogId, revisionId(item.id, today), revision)]
-      : []),
-    ...edit("careItem", item, wanted),
-  ];
+  const before = { careItemId: item.id, nextDue, dueSetAfter, intervalDays, date: today };
+  return [...revise("careRevision", item, wanted, before), ...edit("careItem", item, wanted)];
 }
 
 /** Ends it from today. Its logs stay. */
 export const endCare = (item: CareItem, today: Day): Change[] =>
   edit("careItem", item, { endedOn: today });
 
+/** An item for a vaccine also adds that vaccine to the record, under the log's id. */
 export function logCare(item: CareItem, date: Day, act: Act): Change[] {
   const doneAt =
     date === act.day
       ? act.instant
       : new Date(instantOf(date, item.time, act.timeZone)).toISOString();
   const log = { careItemId: item.id, date, doneAt, createdAt: act.instant, by: null };
-  return [create("careLog", item.dogId, act.newId(), log)];
+  const id = act.newId();
+  const vaccine = item.vaccineName && {
+    name: item.vaccineName,
+    date,
+    nextItemId: null,
+    createdAt: act.instant,
+  };
+  return [
+    create("careLog", item.dogId, id, log),
+    ...(vaccine ? [create("vaccine", item.dogId, id, vaccine)] : []),
+  ];
 }
+
+/** The kinds of record that `logCare` makes for this item, and so that an undo removes. */
+export const loggedKinds = (item: CareItem): Kind[] =>
+  item.vaccineName ? ["careLog", "vaccine"] : ["careLog"];
 
 export interface CareSuggestion {
   details: CareDetails;

@@ -1,6 +1,6 @@
-import { changedFields, create, edit, type Act, type Change } from "../changes";
+import { create, edit, type Act, type Change } from "../changes";
 import type { Dog, Fields } from "../records";
-import { revisionId } from "../revisions";
+import { revise } from "../revisions";
 import { logMeasurement } from "./measurements";
 
 /** What the dog form asks for. */
@@ -34,6 +34,7 @@ export const newDog = (id: string, details: DogDetails, addedOn: string): Dog =>
   vetPhone: null,
   outOfHoursPhone: null,
   poisonPhone: null,
+  microchip: null,
 });
 
 const weighIn = (dogId: string, value: number, act: Act): Change =>
@@ -47,13 +48,9 @@ export const addDog = ({ id, dogId, ...fields }: Dog, act: Act): Change[] => [
 /** Pass `weightKg` only when the owner gave a new one: it is logged as today's weight. */
 export function editDog(dog: Dog, wanted: Partial<Fields<"dog">>, act: Act): Change[] {
   const { birthDate, size, coat, energy, traits, breedIds } = dog;
-  const before = { birthDate, size, coat, energy, traits, breedIds };
-  const reshapesRoutine = Object.keys(changedFields(dog, wanted)).some((name) => name in before);
-  const revision = { ...before, date: act.day };
+  const before = { birthDate, size, coat, energy, traits, breedIds, date: act.day };
   return [
-    ...(reshapesRoutine
-      ? [create("dogRevision", dog.id, revisionId("dog", act.day), revision)]
-      : []),
+    ...revise("dogRevision", dog, wanted, before),
     ...edit("dog", dog, wanted),
     ...(wanted.weightKg === undefined ? [] : [weighIn(dog.id, wanted.weightKg, act)]),
   ];

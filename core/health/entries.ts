@@ -4,11 +4,26 @@ import { type DogFile, type RecordLists, type Stored } from "../records";
 import { tasksOn } from "../routine/tasks";
 import { shortTitle, taskWriter } from "../routine/wording";
 import { URGENCY_NAMES } from "../scans/compose";
-import type { WeightUnit } from "../vocabulary";
-import { capitalise } from "../words";
+import { type NoteType, type WeightUnit } from "../vocabulary";
+import { capitalise, fold } from "../words";
 
-export const LOGGED_KINDS = ["completion", "careLog", "measurement", "scan"] as const;
+export const LOGGED_KINDS = [
+  "completion",
+  "careLog",
+  "measurement",
+  "scan",
+  "medicine",
+  "dose",
+  "vaccine",
+  "note",
+] as const;
 export type LoggedKind = (typeof LOGGED_KINDS)[number];
+
+export const NOTE_NAMES: Record<NoteType, string> = {
+  general: "Note",
+  illness: "Symptom or illness",
+  vet_visit: "Vet visit",
+};
 
 interface Words {
   category: string;
@@ -17,7 +32,9 @@ interface Words {
 }
 
 /** Something that happened on a day, in words. */
-export type LogEntry = Words & { [K in LoggedKind]: { kind: K; record: Stored<K> } }[LoggedKind];
+export type LogEntry = Words & { date: Day } & {
+    [K in LoggedKind]: { kind: K; record: Stored<K> };
+  }[LoggedKind];
 
 function taskTitles(file: DogFile): (taskId: string, day: Day) => string {
   const byDay = new Map<Day, Map<string, string>>();
@@ -37,6 +54,9 @@ function taskTitles(file: DogFile): (taskId: string, day: Day) => string {
   };
 }
 
+const dateOf = (record: object): Day =>
+  ("startsOn" in record ? record.startsOn : "date" in record && record.date) as Day;
+
 /** Everything that `file` logs, newest first. */
 export function logEntries(file: DogFile, units: WeightUnit): LogEntry[] {
   const titleOfTask = taskTitles(file);
@@ -55,11 +75,38 @@ export function logEntries(file: DogFile, units: WeightUnit): LogEntry[] {
       title: `${capitalise(area)} scan${result?.urgency ? `: ${URGENCY_NAMES[result.urgency].toLowerCase()}` : ""}`,
       detail: result?.observations.join(" "),
     }),
+    medicine: ({ name, purpose, instructions }) => ({
+      category: "Medicine",
+      title: name,
+      detail: [purpose, instructions].filter(Boolean).join(": "),
+    }),
+    dose: ({ medicineId, status, time }) => ({
+      category: `Dose ${status}`,
+      title: file.medicine.find(({ id }) => id === medicineId)?.name ?? "Medicine",
+      detail: `Due at ${time}`,
+    }),
+    vaccine: ({ name }) => ({ category: "Vaccine", title: name }),
+    note: ({ type, text, ongoing }) => ({
+      category: NOTE_NAMES[type],
+      title: text,
+      detail: type === "illness" ? (ongoing ? "Ongoing" : "Over") : undefined,
+    }),
   };
   const lists: RecordLists = file;
   const entriesOf = <K extends LoggedKind>(kind: K): LogEntry[] =>
-    lists[kind].map((record) => ({ kind, record, ...wordings[kind](record) }) as LogEntry);
+    lists[kind].map(
+      (record) => ({ kind, record, date: dateOf(record), ...wordings[kind](record) }) as LogEntry,
+    );
   return LOGGED_KINDS.flatMap(entriesOf).sort(
-    ({ record: a }, { record: b }) => byDate(b, a) || compareText(b.createdAt, a.createdAt),
+    (a, b) => byDate(b, a) || compareText(b.record.createdAt, a.record.createdAt),
   );
+}
+
+/** Entries that hold every word typed, whatever its case or accents. */
+export function searchEntries(entries: LogEntry[], typed: string): LogEntry[] {
+  const words = fold(typed).split(/\s+/);
+  return entries.filter(({ category, title, detail = "" }) => {
+    const text = fold(`${category} ${title} ${detail}`);
+    return words.every((word) => text.includes(word));
+  });
 }

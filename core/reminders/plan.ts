@@ -6,6 +6,7 @@ import { planDay } from "../routine/day-plan";
 import { SLOTS } from "../vocabulary";
 import { capitalise, listOf } from "../words";
 import { careReminders } from "./care";
+import { doseReminders } from "./doses";
 import { gentleInstant, type Reminder } from "./reminder";
 
 const NUDGE_DAYS = 3;
@@ -42,7 +43,9 @@ export function planReminders(files: DogFile[], settings: UserSettings, now: Mom
   const soonestFirst = (reminders: Reminder[]): Reminder[] =>
     reminders.filter(({ at }) => at > nowMs).sort((a, b) => a.at - b.at || compareText(a.id, b.id));
 
-  const needed = soonestFirst(files.flatMap((file) => careReminders(file, settings, now)));
+  const needed = soonestFirst(
+    files.flatMap((file) => [...doseReminders(file, now), ...careReminders(file, settings, now)]),
+  );
   // Nudges take only the room that is left.
   const wanted = [...needed, ...soonestFirst(nudges(files, settings, now))];
   const plan = soonestFirst(wanted.slice(0, LIMITS.reminders));

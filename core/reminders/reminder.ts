@@ -3,7 +3,9 @@ import { plusDays, type Day } from "../days";
 import { afterQuietHours, type QuietHours } from "./quiet-hours";
 
 /** What a reminder opens, and what its Done button marks. */
-export type ReminderTarget = { type: "care"; dogId: string; careItemId: string; due: Day };
+export type ReminderTarget =
+  | { type: "care"; dogId: string; careItemId: string; due: Day }
+  | { type: "dose"; dogId: string; medicineId: string; date: Day; time: ClockTime };
 
 export interface Reminder {
   /** The same on every planning, so that scheduling it again replaces it. */

@@ -1,8 +1,8 @@
-import { changedFields, create, edit, remove, type Act, type Change } from "../changes";
+import { create, edit, remove, type Act, type Change } from "../changes";
 import type { Day } from "../days";
 import { logMeasurement } from "../dog/measurements";
 import type { DogFile, Fields, RoutineTask } from "../records";
-import { revisionId } from "../revisions";
+import { revise } from "../revisions";
 import { tasksOn, type Task } from "./tasks";
 
 export type OwnTask = Pick<RoutineTask, "title" | "reason" | "slot" | "everyDays">;
@@ -37,14 +37,17 @@ export function changeTask(
   today: Day,
 ): Change[] {
   const { record } = task;
-  const changed = changedFields(record, wanted);
-  const changes = isStored(file, task) ? [] : [store(record)];
-  if ("enabled" in changed || "everyDays" in changed) {
-    const { id: taskId, enabled, everyDays } = record;
-    const before = { taskId, date: today, enabled, everyDays };
-    changes.push(create("taskRevision", record.dogId, revisionId(taskId, today), before));
-  }
-  return [...changes, ...edit("routineTask", record, wanted)];
+  const before = {
+    taskId: record.id,
+    enabled: record.enabled,
+    everyDays: record.everyDays,
+    date: today,
+  };
+  return [
+    ...(isStored(file, task) ? [] : [store(record)]),
+    ...revise("taskRevision", record, wanted, before),
+    ...edit("routineTask", record, wanted),
+  ];
 }
 
 export const addOwnTask = (dogId: string, task: OwnTask, act: Act): Change =>

@@ -14,6 +14,8 @@ export const careItem = z.object({
   remind: z.boolean(),
   addedOn: day,
   endedOn: orNull(day),
+  /** Set when the item is a vaccine's next date. */
+  vaccineName: orNull(title),
 });
 
 /** How an item's schedule stood before a change on `date`. */

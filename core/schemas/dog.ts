@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { tidyCode } from "../input/code";
 import { dialable } from "../input/phone";
 import { LIMITS } from "../limits";
 import { COATS, ENERGIES, FOOD_UNITS, SEXES, SIZES, TRAITS } from "../vocabulary";
@@ -35,6 +36,7 @@ export const dog = z.object({
     }),
   ),
   specialDiet: z.boolean().default(false),
+  microchip: orNull(text(LIMITS.nameLength).overwrite(tidyCode)),
   vetName: orNull(text(LIMITS.titleLength)),
   vetPhone: orNull(phone),
   outOfHoursPhone: orNull(phone),

@@ -1,5 +1,6 @@
 import { careItem, careLog, careRevision } from "./care";
 import { dog, dogRevision, owner } from "./dog";
+import { dose, medicine, medicineRevision, note, vaccine } from "./health";
 import { recap } from "./recap";
 import { badge, completion, measurement, routineTask, skip, taskRevision } from "./routine";
 import { scan } from "./scan";
@@ -20,4 +21,9 @@ export const RECORD_SCHEMAS = {
   careLog,
   recap,
   scan,
+  medicine,
+  medicineRevision,
+  dose,
+  vaccine,
+  note,
 };

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { currentCare, endCare } from "@wagday/core";
+import { currentCare, endCare, plusDays } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton } from "@/components/Button";
 import { BackdateSheet } from "@/components/care/BackdateSheet";
@@ -8,10 +8,12 @@ import { CareSheet } from "@/components/care/CareSheet";
 import { CareSummary } from "@/components/care/CareSummary";
 import { RemoveButton } from "@/components/ConfirmSheet";
 import { Gone } from "@/components/Gone";
+import { NoteSheet } from "@/components/health/NoteSheet";
 import { Notice } from "@/components/Notice";
 import { Screen, TitleBar } from "@/components/Screen";
 import { useDog } from "@/hooks/useDog";
 import { useStored } from "@/hooks/useStored";
+import { useUnlocked } from "@/hooks/useUnlocked";
 import { readHistory } from "@/lib/db/history";
 import { careCredit, markCareDone } from "@/stores/care";
 import { useToday } from "@/stores/clock";
@@ -23,15 +25,20 @@ export function CareItemScreen({
 }: StaticScreenProps<{ dogId: string; careItemId: string }>): ReactElement {
   const { dogId, careItemId } = route.params;
   const navigation = useNavigation();
+  const unlocked = useUnlocked();
   const today = useToday();
   const file = useDog(dogId);
   const logs = useStored(readHistory<"careLog">, dogId, "careLog", { subject: careItemId });
-  const [sheet, setSheet] = useState<"edit" | "backdate" | null>(null);
+  const [sheet, setSheet] = useState<"edit" | "backdate" | "note" | null>(null);
   const status = file && currentCare(file).find(({ item }) => item.id === careItemId);
   if (!file || !status) return <Gone />;
 
   const { item, nextDue } = status;
   const todays = status.lastLogs.filter(({ date }) => date === today);
+  const visitedOn =
+    item.type === "vet_visit"
+      ? status.lastLogs.find(({ createdAt }) => createdAt >= plusDays(today, -1))?.date
+      : undefined;
   const close = (): void => setSheet(null);
   const footer = (
     <>
@@ -64,8 +71,21 @@ export function CareItemScreen({
       {todays.length > 0 && (
         <Notice tone="tint" icon="check-circle-outline" title={careCredit(file, item, todays)} />
       )}
+      {visitedOn &&
+        !file.note.some(({ type, date }) => type === "vet_visit" && date === visitedOn) && (
+          <Notice
+            icon="note-edit-outline"
+            title="How did the visit go?"
+            action={{ label: "Add a note", onPress: unlocked(() => setSheet("note")) }}
+          >
+            A few words now will help next time.
+          </Notice>
+        )}
       <CareSummary status={status} dogName={file.dog.name} />
       {logs && <CareHistory file={file} item={item} logs={logs} />}
+      {sheet === "note" && (
+        <NoteSheet dogId={dogId} start={{ type: "vet_visit", date: visitedOn }} onClose={close} />
+      )}
       {sheet === "edit" && <CareSheet file={file} status={status} onClose={close} />}
       {sheet === "backdate" && (
         <BackdateSheet

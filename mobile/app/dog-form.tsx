@@ -6,6 +6,7 @@ import {
   changedFields,
   editDog,
   emptyFile,
+  looksLikeOtherUnit,
   newDog,
   PRONOUNS,
   rebuildRoutine,
@@ -27,6 +28,7 @@ import { FormText } from "@/components/FormFields";
 import { Gone } from "@/components/Gone";
 import { Row, Share } from "@/components/Layout";
 import { LeaveGuard } from "@/components/LeaveGuard";
+import { UnitQuestion } from "@/components/measure/UnitQuestion";
 import { Screen, TitleBar } from "@/components/Screen";
 import { useDog } from "@/hooks/useDog";
 import { useUnlocked } from "@/hooks/useUnlocked";
@@ -54,6 +56,7 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
   const name = useWatch({ control, name: "name" }).trim();
   const [photo, setPhoto] = useState<PhotoChoice>();
   const [details, setDetails] = useState<DogDetails | null>(null);
+  const [doubted, setDoubted] = useState<DogDetails | null>(null);
   if (before && !file) return <Gone />;
 
   const openToday = (): void =>
@@ -63,6 +66,11 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
   const preview =
     details &&
     (file ? { ...file, dog: { ...file.dog, ...edits } } : emptyFile(newDog(dogId, details, today)));
+
+  function review(values: DogDetails): void {
+    if (before && looksLikeOtherUnit(values.weightKg, before.weightKg)) setDoubted(values);
+    else setDetails(values);
+  }
 
   async function confirm(next: DogFile, choices: Change[]): Promise<void> {
     const dogChanges = file ? editDog(file.dog, edits, actNow()) : addDog(next.dog, actNow());
@@ -78,10 +86,7 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
       {Object.keys(formState.errors).length > 0 && (
         <FieldMessage error="A detail above needs another look." />
       )}
-      <Button
-        label={`Save ${name || "dog"}`}
-        onPress={unlocked(form.handleSubmit((values) => setDetails(values)))}
-      />
+      <Button label={`Save ${name || "dog"}`} onPress={unlocked(form.handleSubmit(review))} />
     </>
   );
   return (
@@ -114,6 +119,14 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
         />
       )}
       {(formState.isDirty || photo !== undefined) && <LeaveGuard />}
+      {doubted && before && (
+        <UnitQuestion
+          typed={form.getValues("weight")}
+          lastKg={before.weightKg}
+          onAnswer={(weightKg) => setDetails({ ...doubted, weightKg })}
+          onClose={() => setDoubted(null)}
+        />
+      )}
       {preview && (
         <SuggestionsSheet
           file={preview}

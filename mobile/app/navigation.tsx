@@ -14,6 +14,9 @@ import { CareItemScreen } from "./care-item";
 import { CompareScansScreen } from "./compare-scans";
 import { CreditsScreen } from "./credits";
 import { DogFormScreen } from "./dog-form";
+import { DogProfileScreen } from "./dog-profile";
+import { DoseScreen } from "./dose";
+import { JournalScreen } from "./journal";
 import { NotificationTimesScreen } from "./notification-times";
 import { PastRecapScreen } from "./past-recap";
 import { PaywallScreen } from "./paywall";
@@ -27,6 +30,7 @@ import { SignInScreen } from "./sign-in";
 import { TaskScreen } from "./task";
 import { TodayScreen } from "./today";
 import { TourScreen } from "./tour";
+import { VetSummaryScreen } from "./vet-summary";
 import { WorriedScreen } from "./worried";
 
 /** Metro loads a module where it is first named, so this keeps a screen unloaded until it opens. */
@@ -59,7 +63,9 @@ const Tabs = createBottomTabNavigator({
 
 const Stack = createNativeStackNavigator({
   // A note belongs to where it was shown: on the next screen it would cover the buttons.
-  screenListeners: ({ route }) => (route.name === "Tabs" ? { blur: hideNote } : {}),
+  screenListeners: ({ route, navigation }) => ({
+    blur: () => navigation.getState().routes.some(({ key }) => key === route.key) && hideNote(),
+  }),
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: {
@@ -86,6 +92,10 @@ const Stack = createNativeStackNavigator({
         CompareScans: onDemand(() => CompareScansScreen),
         Worried: onDemand(() => WorriedScreen),
         Paywall: onDemand(() => PaywallScreen),
+        Profile: onDemand(() => DogProfileScreen),
+        Journal: onDemand(() => JournalScreen),
+        Dose: onDemand(() => DoseScreen),
+        VetSummary: onDemand(() => VetSummaryScreen),
         Credits: onDemand(() => CreditsScreen),
       },
     },

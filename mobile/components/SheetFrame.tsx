@@ -1,6 +1,14 @@
 import BottomSheet, { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { BlurView } from "expo-blur";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { Keyboard, Modal, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +26,9 @@ interface Props {
   tall?: boolean;
   children: ReactNode;
 }
+
+/** Lets a sheet tell the one beneath it to keep out of a screen reader's way. */
+const CoverContext = createContext((_isCovered: boolean): void => {});
 
 const FULL_HEIGHT = ["100%"];
 
@@ -41,6 +52,12 @@ export function SheetFrame({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const [isCovered, setCovered] = useState(false);
+  const cover = useContext(CoverContext);
+  useEffect(() => {
+    cover(true);
+    return () => cover(false);
+  }, [cover]);
   const dismiss = (): void => (guarded ? Keyboard.dismiss() : sheet.current?.close());
   return (
     <Modal
@@ -48,6 +65,7 @@ export function SheetFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={dismiss}
     >
       <GestureHandlerRootView style={styles.root}>
@@ -76,7 +94,7 @@ export function SheetFrame({
               onChange={onSettled}
               onClose={onClose}
             >
-              {children}
+              <CoverContext value={setCovered}>{children}</CoverContext>
             </BottomSheet>
           </InputContext>
         </ThemeContext>

@@ -31,7 +31,11 @@ export function StripedRow({
   children,
 }: Props): ReactElement {
   const theme = useTheme();
-  const heading = <Text variant="rowTitle">{title}</Text>;
+  const heading = (
+    <Text variant="rowTitle" numberOfLines={6}>
+      {title}
+    </Text>
+  );
   const words = (
     <View style={styles.words}>
       {chip ? (

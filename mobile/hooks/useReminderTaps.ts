@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { currentCare, type DogFile, type ReminderTarget } from "@wagday/core";
+import { currentCare, findDose, type DogFile, type ReminderTarget } from "@wagday/core";
 import { useEffect } from "react";
 import type { ReminderTap } from "@/lib/notifier";
 import { now } from "@/lib/now";
 import { services } from "@/lib/services";
 import { markCareDone } from "@/stores/care";
+import { markDose } from "@/stores/doses";
 import { selectDog } from "@/stores/preferences";
 import { useRecords } from "@/stores/records";
 
@@ -13,6 +14,11 @@ const fileOf = (dogId?: string): DogFile | undefined =>
 
 /** A reminder for something that has been dealt with since marks nothing. */
 async function markDone(file: DogFile, target: ReminderTarget): Promise<void> {
+  if (target.type === "dose") {
+    const dose = findDose(file, target);
+    if (dose && dose.state !== "given") await markDose(dose, "given");
+    return;
+  }
   const status = currentCare(file).find(({ item }) => item.id === target.careItemId);
   if (status?.nextDue === target.due) await markCareDone(file, status.item, now().day);
 }
@@ -27,7 +33,8 @@ export function useReminderTaps(): void {
         return navigation.dispatch(StackActions.popTo("Tabs", { screen: "Today" }));
       if (isDone) await markDone(file, target);
       selectDog(target.dogId);
-      navigation.navigate("CareItem", target);
+      if (target.type === "dose") navigation.navigate("Dose", target);
+      else navigation.navigate("CareItem", target);
     }
     return services.notifier.onTap(open);
   }, [navigation]);

@@ -42,7 +42,7 @@ function valueOf(entry: LogEntry, user: User): number | undefined {
 export function toCsv(user: User, files: DogFile[]): string {
   const data = files.flatMap((file) =>
     logEntries(file, user.units).map((entry) => [
-      entry.record.date,
+      entry.date,
       asText(file.dog.name),
       entry.category,
       asText(entry.title),

@@ -27,9 +27,9 @@ export const myDeeds = <D extends Deed>(file: DogFile, deeds: D[]): D[] =>
   undoable(file, myId(), deeds);
 
 /** Takes back the owner's own among `deeds`, or says whose they are. */
-export async function undoDeeds(file: DogFile, kind: Kind, deeds: Deed[]): Promise<void> {
+export async function undoDeeds(file: DogFile, kinds: Kind[], deeds: Deed[]): Promise<void> {
   const mine = myDeeds(file, deeds);
-  if (mine.length > 0) await save(mine.map((deed) => remove(kind, deed)));
+  if (mine.length > 0) await save(mine.flatMap((deed) => kinds.map((kind) => remove(kind, deed))));
   else if (deeds[0]) {
     const name = capitalise(nameOfDoer(file, myId(), deeds[0]));
     showNote({ title: `${name} did this one.`, text: "Only they can take it back." });

@@ -1,8 +1,10 @@
 import {
   categoryOf,
   changeTask,
+  daysBetween,
   describeValue,
   edit,
+  LIMITS,
   logMeasurement,
   planDay,
   remove,
@@ -72,7 +74,8 @@ export function logValue(
   const task = planDay(file, logged.date).find(
     ({ template, enabled }) => enabled && template?.measure === logged.type,
   );
-  if (task) return tick(file, task, logged.date, logged.value);
+  const canTick = daysBetween(logged.date, actNow().day) <= LIMITS.fillInDays;
+  if (task && canTick) return tick(file, task, logged.date, logged.value);
   return saveDeed(
     [logMeasurement(file.dog.id, logged, actNow())],
     valueNote(logged.type, logged.value),
@@ -80,7 +83,7 @@ export function logValue(
 }
 
 export const toggleTick = (file: DogFile, task: PlannedTask, day: Day): Promise<unknown> =>
-  task.state === "done" ? undoDeeds(file, "completion", task.completions) : tick(file, task, day);
+  task.state === "done" ? undoDeeds(file, ["completion"], task.completions) : tick(file, task, day);
 
 export const taskCredit = (file: DogFile, task: PlannedTask): string =>
   creditLine(VERBS[categoryOf(task)], task.completions, file);

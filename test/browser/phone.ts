@@ -109,6 +109,7 @@ export class Phone {
 
   async editDog(name = "Maple") {
     await this.tap(`${name}’s profile`);
+    await this.tap(`Edit ${name}`);
   }
 
   /** Does something in the dev panel. */

@@ -16,7 +16,7 @@ test("acceptance 5: a breath count of 34 shows the vet note", async ({ phone }) 
   await phone.lacks("mention to your vet");
   await phone.type("Breaths a minute", "34");
   await phone.audit("type-breaths");
-  await phone.tap("Save");
+  await phone.tap("Save entry");
   await phone.sees("34 breaths a minute");
   await phone.sees("mention to your vet");
   await phone.audit("task-breaths");
@@ -81,7 +81,7 @@ test("portions follow the bag's figures and a logged weight", async ({ phone }) 
 
   await phone.tap("Log weight");
   await phone.type("Weight", "4,5");
-  await phone.tap("Save");
+  await phone.tap("Save entry");
   await phone.sees("of 180 g a day");
   await phone.tap("Change the bag’s figures");
   await phone.type("Daily amount", "200");

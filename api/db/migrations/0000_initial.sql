@@ -60,6 +60,7 @@ CREATE TABLE "care_items" (
 	"remind" boolean NOT NULL,
 	"added_on" date NOT NULL,
 	"ended_on" date,
+	"vaccine_name" text,
 	CONSTRAINT "care_items_dog_id_id_pk" PRIMARY KEY("dog_id","id")
 );
 --> statement-breakpoint
@@ -109,6 +110,7 @@ CREATE TABLE "dog_profiles" (
 	"kcal_per_kg" double precision,
 	"daily_food" json,
 	"special_diet" boolean NOT NULL,
+	"microchip" text,
 	"vet_name" text,
 	"vet_phone" text,
 	"out_of_hours_phone" text,
@@ -147,6 +149,72 @@ CREATE TABLE "photos" (
 	"dog_id" uuid,
 	"record" text,
 	"uploaded_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "doses" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"by" text NOT NULL,
+	"medicine_id" text NOT NULL,
+	"time" text NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "doses_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "medicine_revisions" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"times" text[] NOT NULL,
+	"every_days" integer NOT NULL,
+	"starts_on" date NOT NULL,
+	"ends_on" date,
+	"medicine_id" text NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "medicine_revisions_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "medicines" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"times" text[] NOT NULL,
+	"every_days" integer NOT NULL,
+	"starts_on" date NOT NULL,
+	"ends_on" date,
+	"name" text NOT NULL,
+	"instructions" text NOT NULL,
+	"purpose" text NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "medicines_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"date" date NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"by" text NOT NULL,
+	"type" text NOT NULL,
+	"text" text NOT NULL,
+	"ongoing" boolean NOT NULL,
+	"photo_uri" text,
+	CONSTRAINT "notes_dog_id_id_pk" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "vaccines" (
+	"dog_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"date" date NOT NULL,
+	"next_item_id" text,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "vaccines_dog_id_id_pk" PRIMARY KEY("dog_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "badges" (
@@ -294,6 +362,11 @@ ALTER TABLE "owners" ADD CONSTRAINT "owners_dog_id_dogs_id_fk" FOREIGN KEY ("dog
 ALTER TABLE "owners" ADD CONSTRAINT "owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doses" ADD CONSTRAINT "doses_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicine_revisions" ADD CONSTRAINT "medicine_revisions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medicines" ADD CONSTRAINT "medicines_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vaccines" ADD CONSTRAINT "vaccines_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "measurements" ADD CONSTRAINT "measurements_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +390,11 @@ CREATE INDEX "dog_revisions_dog_id_version_index" ON "dog_revisions" USING btree
 CREATE INDEX "owners_dog_id_version_index" ON "owners" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "photos_dog_id_record_index" ON "photos" USING btree ("dog_id","record");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_dog_id_index" ON "photos" USING btree ("uploader_id","dog_id");--> statement-breakpoint
+CREATE INDEX "doses_dog_id_version_index" ON "doses" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "medicine_revisions_dog_id_version_index" ON "medicine_revisions" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "medicines_dog_id_version_index" ON "medicines" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "notes_dog_id_version_index" ON "notes" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "vaccines_dog_id_version_index" ON "vaccines" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "badges_dog_id_version_index" ON "badges" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "completions_dog_id_version_index" ON "completions" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "measurements_dog_id_version_index" ON "measurements" USING btree ("dog_id","version");--> statement-breakpoint

@@ -16,6 +16,7 @@ export const careItems = pgTable(
     remind: boolean().notNull(),
     addedOn: date().notNull(),
     endedOn: date(),
+    vaccineName: text(),
   },
   recordKeys,
 );

@@ -39,6 +39,7 @@ export const dogProfiles = pgTable(
     kcalPerKg: doublePrecision(),
     dailyFood: json(),
     specialDiet: boolean().notNull(),
+    microchip: text(),
     vetName: text(),
     vetPhone: text(),
     outOfHoursPhone: text(),

@@ -1,6 +1,8 @@
 import {
   birthDateProblem,
   DAY_MS,
+  ENDS_BEFORE_START,
+  endsInOrder,
   isPossible,
   type Change,
   type Fields,
@@ -63,6 +65,7 @@ function checkSense(kind: Kind, fields: Values): void {
     );
     if (problems[0] && problems[1]) throw new Problem(422, problems[0]);
   }
+  if (kind === "medicine" && !endsInOrder(fields)) throw new Problem(422, ENDS_BEFORE_START);
   if (kind === "measurement") {
     const { type, value } = fields as Partial<Fields<"measurement">>;
     if (type && value !== undefined && !isPossible(type, value)) {

@@ -6,6 +6,7 @@ import type { Ports } from "../../../api/services/ports";
 import { startSession } from "../../../api/services/sign-in";
 import { careHistory } from "./care";
 import { sampleDog } from "./dogs";
+import { healthHistory } from "./health";
 import { routineHistory } from "./history";
 import { scanHistory, storeScanPhotos } from "./scans";
 import { storeDog } from "./store";
@@ -39,6 +40,7 @@ export async function ensureSampleOwner(
     await storeDog(db, user.id, [
       ...routineHistory(dog, days, today),
       ...careHistory(dog, today),
+      ...healthHistory(dog, days, today),
       ...scans,
     ]);
     await storeScanPhotos(ports, scans);

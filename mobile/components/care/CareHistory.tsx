@@ -1,4 +1,4 @@
-import type { CareItem, CareLog, DogFile } from "@wagday/core";
+import { loggedKinds, type CareItem, type CareLog, type DogFile } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -39,7 +39,7 @@ export function CareHistory({
                 label={`Undo ${date}`}
                 icon="undo"
                 variant="quiet"
-                onPress={() => undoDeeds(file, "careLog", [log])}
+                onPress={() => undoDeeds(file, loggedKinds(item), [log])}
               />
             )}
           </StripedRow>

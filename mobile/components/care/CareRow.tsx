@@ -4,6 +4,7 @@ import {
   describeRepeat,
   dueAdvice,
   isTreatment,
+  loggedKinds,
   type CareEntry,
   type CareType,
   type Day,
@@ -43,8 +44,14 @@ export function CareRow({ file, entry, namesDog }: Props): ReactElement {
   const today = useToday();
   const { item, state, logs, status } = entry;
   const title = namesDog ? `${item.title} for ${file.dog.name}` : item.title;
-  const toggle = (): Promise<unknown> =>
-    state === "done" ? undoDeeds(file, "careLog", logs) : markCareDone(file, item, today);
+  const open = (): void =>
+    navigation.navigate("CareItem", { dogId: item.dogId, careItemId: item.id });
+
+  async function toggle(): Promise<void> {
+    if (state === "done") return undoDeeds(file, loggedKinds(item), logs);
+    // A visit's own screen offers a note about it.
+    if ((await markCareDone(file, item, today)) && item.type === "vet_visit") open();
+  }
   return (
     <StripedRow
       stripe={state === "due" ? "outline" : stripeFor(item.type)}
@@ -52,10 +59,7 @@ export function CareRow({ file, entry, namesDog }: Props): ReactElement {
       chip={state === "due" ? { text: "Due" } : undefined}
       detail={detailOf(entry, today)}
       note={careCredit(file, item, logs)}
-      onPress={
-        status &&
-        (() => navigation.navigate("CareItem", { dogId: item.dogId, careItemId: item.id }))
-      }
+      onPress={status && open}
     >
       {status && (state === "due" || state === "done") && (
         <CheckBox label={title} checked={state === "done"} onPress={toggle} />

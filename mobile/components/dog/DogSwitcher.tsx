@@ -58,7 +58,7 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
               key={dog.id}
               label={chosen ? `${dog.name}’s profile` : `Switch to ${dog.name}`}
               onPress={() =>
-                chosen ? navigation.navigate("DogForm", { dogId: dog.id }) : choose(dog.id)
+                chosen ? navigation.navigate("Profile", { dogId: dog.id }) : choose(dog.id)
               }
               style={
                 chosen

@@ -1,38 +1,75 @@
-import { MEASURE_NAMES, readMeasure, type Measure } from "@wagday/core";
+import {
+  currentWeight,
+  looksLikeOtherUnit,
+  MEASURE_NAMES,
+  readMeasure,
+  weightIn,
+  type Day,
+  type DogFile,
+  type Measure,
+  type Measurement,
+} from "@wagday/core";
+import { dayUpTo } from "@wagday/core/schemas";
 import { useState, type ReactElement } from "react";
-import { Button } from "@/components/Button";
-import { FieldMessage } from "@/components/Field";
-import { Sheet } from "@/components/Sheet";
+import { DateTimeField, FieldMessage } from "@/components/Field";
+import { EntrySheet } from "@/components/health/EntrySheet";
 import { TextField } from "@/components/TextField";
+import { useToday } from "@/stores/clock";
+import { correctMeasurement } from "@/stores/measurements";
 import { useUser } from "@/stores/records";
+import { logValue } from "@/stores/routine";
 import { BreathNote } from "./BreathNote";
 import { ShapeScale } from "./ShapeScale";
+import { UnitQuestion } from "./UnitQuestion";
 
 interface Props {
+  file: DogFile;
   type: Measure;
-  onSave: (value: number) => Promise<boolean>;
+  /** Fixes the day, which the owner otherwise chooses. */
+  day?: Day;
+  /** The entry to correct. */
+  entry?: Measurement;
   onClose: () => void;
 }
 
-export function MeasureSheet({ type, onSave, onClose }: Props): ReactElement {
+export function MeasureSheet({ file, type, day, entry, onClose }: Props): ReactElement {
+  const today = useToday();
   const { units } = useUser();
-  const [text, setText] = useState("");
-  const [hasTried, setTried] = useState(false);
-  const reading = readMeasure(type, text, units);
-  const error = hasTried && "problem" in reading ? reading.problem : undefined;
-  const field = { value: text, onChange: setText, error };
+  const shown = entry ? String(type === "weight" ? weightIn(entry.value, units) : entry.value) : "";
+  const [text, setText] = useState(shown);
+  const [date, setDate] = useState(entry?.date ?? day ?? today);
+  const [step, setStep] = useState<"typing" | "tried" | "asking">("typing");
 
+  // Text that is left alone keeps its exact value.
+  const reading = entry && text === shown ? { value: entry.value } : readMeasure(type, text, units);
+  const error = step !== "typing" && "problem" in reading ? reading.problem : undefined;
+  const dateError = dayUpTo(today).safeParse(date).error?.issues[0]?.message;
+  const lastKg = currentWeight(file).weightKg;
+
+  async function store(value: number): Promise<void> {
+    if (
+      await (entry
+        ? correctMeasurement(entry, { date, value })
+        : logValue(file, { type, date, value }))
+    )
+      onClose();
+  }
   async function submit(): Promise<void> {
-    setTried(true);
-    if ("value" in reading && (await onSave(reading.value))) onClose();
+    setStep("tried");
+    if ("problem" in reading || dateError) return;
+    if (type === "weight" && !entry && looksLikeOtherUnit(reading.value, lastKg)) setStep("asking");
+    else await store(reading.value);
   }
 
+  const field = { value: text, onChange: setText, error };
   return (
-    <Sheet
+    <EntrySheet
       title={MEASURE_NAMES[type]}
-      guarded={text !== ""}
+      noun="entry"
+      isDirty={text !== shown}
+      onSave={submit}
+      onDelete={entry && (() => correctMeasurement(entry, null))}
       onClose={onClose}
-      actions={<Button label="Save" onPress={submit} />}
     >
       {type === "weight" && (
         <TextField {...field} label="Weight" inputMode="decimal" trailing={units} />
@@ -43,6 +80,17 @@ export function MeasureSheet({ type, onSave, onClose }: Props): ReactElement {
         <ShapeScale value={Number(text)} onChange={(score) => setText(String(score))} />
       )}
       {type === "shape" && <FieldMessage error={error} />}
-    </Sheet>
+      {!day && (
+        <DateTimeField mode="date" label="Date" value={date} error={dateError} onChange={setDate} />
+      )}
+      {step === "asking" && (
+        <UnitQuestion
+          typed={text}
+          lastKg={lastKg}
+          onAnswer={store}
+          onClose={() => setStep("tried")}
+        />
+      )}
+    </EntrySheet>
   );
 }

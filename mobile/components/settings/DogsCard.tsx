@@ -33,7 +33,7 @@ export function DogsCard(): ReactElement {
           <Tap
             key={dog.id}
             label={dog.name}
-            onPress={() => navigation.navigate("DogForm", { dogId: dog.id })}
+            onPress={() => navigation.navigate("Profile", { dogId: dog.id })}
             style={styles.dog}
           >
             <DogAvatar dog={dog} size={AVATAR} />

@@ -19,7 +19,7 @@ import { actNow } from "@/lib/now";
 import { useToday } from "@/stores/clock";
 import { myDeeds } from "@/stores/deeds";
 import { useIsLocked } from "@/stores/entitlement";
-import { hideTask, logValue, tick, toggleTick } from "@/stores/routine";
+import { hideTask, tick, toggleTick } from "@/stores/routine";
 import { save } from "@/stores/saving";
 
 const LOG_BUTTONS: Record<Measure, { label: string; icon: IconName }> = {
@@ -139,11 +139,7 @@ export function TaskActions({
       </Wrap>
       {removal}
       {isLogging && measure && (
-        <MeasureSheet
-          type={measure}
-          onSave={(value) => logValue(file, { type: measure, date: day, value })}
-          onClose={() => setLogging(false)}
-        />
+        <MeasureSheet file={file} type={measure} day={day} onClose={() => setLogging(false)} />
       )}
     </>
   );

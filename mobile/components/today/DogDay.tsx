@@ -1,6 +1,7 @@
 import {
   careCalendar,
   daysBetween,
+  dosesOn,
   planDay,
   slotOf,
   SLOTS,
@@ -12,6 +13,7 @@ import { TrialNote } from "@/components/billing/TrialNote";
 import { Button } from "@/components/Button";
 import { CareRow } from "@/components/care/CareRow";
 import { RemindersOff } from "@/components/care/RemindersOff";
+import { DoseRow } from "@/components/medicine/DoseRow";
 import { OwnTaskSheet } from "@/components/task/OwnTaskSheet";
 import { useUnlocked } from "@/hooks/useUnlocked";
 import { useToday } from "@/stores/clock";
@@ -45,6 +47,14 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
           },
         ],
   );
+  for (const dose of dosesOn(file, day)) {
+    const row = <DoseRow key={dose.medicine.id + dose.time} file={file} dose={dose} />;
+    entries.push({
+      slot: slotOf(dose.time),
+      state: dose.state === "given" ? "done" : dose.state,
+      row,
+    });
+  }
   for (const entry of careCalendar(file, today)(day)) {
     if (entry.state !== "done" && day !== today) continue;
     const row = <CareRow key={entry.item.id} file={file} entry={entry} />;

@@ -9,6 +9,7 @@ import { Sheet } from "@/components/Sheet";
 import { save } from "@/stores/saving";
 
 const schema = RECORD_SCHEMAS.dog.pick({
+  microchip: true,
   vetName: true,
   vetPhone: true,
   outOfHoursPhone: true,
@@ -25,7 +26,7 @@ export function VetSheet({ dog, onClose }: { dog: Dog; onClose: () => void }): R
   );
   return (
     <Sheet
-      title={["", dog.name, "’s vet"]}
+      title={["", dog.name, "’s numbers"]}
       guarded={formState.isDirty}
       onClose={onClose}
       actions={<Button label="Save numbers" onPress={submit} />}
@@ -39,6 +40,13 @@ export function VetSheet({ dog, onClose }: { dog: Dog; onClose: () => void }): R
         inputMode="tel"
       />
       <FormText control={control} name="poisonPhone" label="Poison line phone" inputMode="tel" />
+      <FormText
+        control={control}
+        name="microchip"
+        label="Microchip number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
     </Sheet>
   );
 }

@@ -11,10 +11,11 @@ import { selectJson, type Sql } from "./local-db";
 
 export type RecordRow = [dogId: string, kind: Kind, id: string, fields: object];
 
-const AS_ROWS = "json_group_array(json_array(dog_id, kind, id, json(fields)))";
+export const AS_ROWS = "json_group_array(json_array(dog_id, kind, id, json(fields)))";
 
 /** Kinds that bear on every day before their own: an ended task, or a revision. */
-const LASTING = "'routineTask', 'dogRevision', 'taskRevision', 'careItem', 'careRevision'";
+const LASTING =
+  "'routineTask', 'dogRevision', 'taskRevision', 'careItem', 'careRevision', 'medicine', 'medicineRevision'";
 
 /** For each task and care item in `chosen`, and each dog's weight, the last entry before the day `?1`. */
 const LAST_BEFORE = `

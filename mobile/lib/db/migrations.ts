@@ -8,7 +8,9 @@ export const MIGRATIONS = [
     id TEXT NOT NULL,
     fields TEXT,
     -- The day that a record is about, or on which it ended. NULL while it stands.
-    day TEXT AS (coalesce(fields ->> 'date', fields ->> 'endedOn', (fields ->> 'month') || '-01')) STORED,
+    day TEXT AS (coalesce(
+      fields ->> 'date', fields ->> 'endedOn', fields ->> 'endsOn', (fields ->> 'month') || '-01'
+    )) STORED,
     -- What a dated record is about.
     subject TEXT AS (coalesce(
       fields ->> 'taskId', fields ->> 'careItemId', fields ->> 'medicineId',
