@@ -11,6 +11,7 @@ import type { Api } from "./routes/api";
 import { authRoutes } from "./routes/auth";
 import { billingRoutes } from "./routes/billing";
 import { deleteAccountRoutes } from "./routes/delete-account";
+import { householdRoutes } from "./routes/household";
 import { legalRoutes } from "./routes/legal";
 import { linkRoutes } from "./routes/links";
 import { mediaRoutes } from "./routes/media";
@@ -23,7 +24,14 @@ import { Problem } from "./services/problem";
 import { authenticate } from "./services/sessions";
 
 const OPEN_ROUTES = [authRoutes, deleteAccountRoutes, legalRoutes, linkRoutes, statusRoutes];
-const SIGNED_IN_ROUTES = [accountRoutes, billingRoutes, mediaRoutes, scanRoutes, syncRoutes];
+const SIGNED_IN_ROUTES = [
+  accountRoutes,
+  billingRoutes,
+  householdRoutes,
+  mediaRoutes,
+  scanRoutes,
+  syncRoutes,
+];
 
 export type HttpOptions = Pick<FastifyServerOptions, "logger" | "trustProxy">;
 

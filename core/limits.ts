@@ -6,6 +6,7 @@ export interface Range {
 /** Past any of these, the answer is a quick refusal and nothing stored is harmed. */
 export const LIMITS = {
   dogsPerOwner: 50,
+  ownersPerDog: 8,
   tasksPerDog: 200,
   careItemsPerDog: 200,
   /** iOS keeps only 64. */
@@ -32,6 +33,8 @@ export const LIMITS = {
   linkMinutes: 15,
   codeLength: 6,
   codeTries: 5,
+  inviteDays: 7,
+  inviteCodeLength: 8,
   syncChanges: 500,
   syncBytes: 1024 * 1024,
 } as const;

@@ -9,6 +9,12 @@ interface Deed {
 export const ownersInOrder = (owners: Owner[]): Owner[] =>
   [...owners].sort((a, b) => compareText(a.joinedAt, b.joinedAt) || compareText(a.id, b.id));
 
+export const isShared = ({ owner }: Pick<DogFile, "owner">): boolean => owner.length > 1;
+
+/** A dog that the server hasn't seen yet has no `owner` records, and is the caller's alone. */
+export const isKeeper = ({ owner }: Pick<DogFile, "owner">, userId: string): boolean =>
+  (ownersInOrder(owner)[0]?.userId ?? userId) === userId;
+
 /** "you", a first name, or "someone" for a person who has since left. */
 export function nameOfDoer(
   { owner }: Pick<DogFile, "owner">,

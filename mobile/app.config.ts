@@ -4,7 +4,7 @@ import type { ConfigContext, ExpoConfig } from "expo/config";
 export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const apiUrl = (process.env.PUBLIC_URL ?? "http://localhost:3000").replace(/\/+$/, "");
   const host = new URL(apiUrl).hostname;
-  const data = ["/sign-in"].map((path) => ({ scheme: "https", host, path }));
+  const data = ["/sign-in", "/invite"].map((path) => ({ scheme: "https", host, path }));
   return {
     ...config,
     extra: { apiUrl },

@@ -54,6 +54,18 @@ async function busyOwner() {
   const refusals = await owner.refusals(
     change("edit", "user", undefined, id, { name: "Alex" }),
     change("create", "scan", dogId, "one", { area, photoUri: mediaUrl, status: "done", result }),
+    change("create", "note", dogId, "one", {
+      type: "general",
+      date: "2027-01-05",
+      text: "Limping",
+      photoUri: await owner.uploadPhoto(),
+    }),
+    change("create", "medicine", dogId, "one", {
+      name: "Tablet",
+      times: ["08:00"],
+      everyDays: 1,
+      startsOn: "2027-01-05",
+    }),
     createTick(dogId),
     undone,
     change("delete", "completion", dogId, undone.recordId),
@@ -67,8 +79,13 @@ async function busyOwner() {
       receipt: `stand-in:annual:${id}`,
     }),
     await call("POST", "/auth/link", { email }),
+    await owner.call("POST", "/invites", { dogIds: [dogId] }),
+    await owner.call("POST", "/invites/preview", { code: "wrong" }),
   ];
-  expect([refusals, replies.map(({ status }) => status)]).toEqual([[], [200, 204, 200, 202]]);
+  expect([refusals, replies.map(({ status }) => status)]).toEqual([
+    [],
+    [200, 204, 200, 202, 200, 404],
+  ]);
   return owner;
 }
 

@@ -1,10 +1,10 @@
-import { APP_ID } from "@wagday/core";
+import { APP_ID, tidyCode } from "@wagday/core";
 import { z } from "zod";
-import { signInPage } from "../pages/landing";
+import { invitePage, signInPage } from "../pages/landing";
 import type { Ports } from "../services/ports";
 import { sendPage, type Api } from "./api";
 
-const APP_PATHS = ["/sign-in"];
+const APP_PATHS = ["/sign-in", "/invite"];
 
 /** The https links that open the app, and the files that let a phone trust them. */
 export function linkRoutes(api: Api, { appLinks }: Ports): void {
@@ -17,6 +17,17 @@ export function linkRoutes(api: Api, { appLinks }: Ports): void {
       },
     },
     (request, reply) => sendPage(reply, signInPage(appLinks.appUrl, request.query.token)),
+  );
+
+  api.get(
+    "/invite",
+    {
+      schema: {
+        summary: "The page behind an invite's link",
+        querystring: z.object({ code: z.string().max(200).default("") }),
+      },
+    },
+    (request, reply) => sendPage(reply, invitePage(appLinks.appUrl, tidyCode(request.query.code))),
   );
 
   api.get(

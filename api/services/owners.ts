@@ -1,10 +1,10 @@
 import { LIMITS, type UserSettings } from "@wagday/core";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import type { Queries } from "../db/connection";
+import { transaction, type Database, type Queries } from "../db/connection";
 import { deletedDogs, dogs, owners, users } from "../db/schema";
 import { deleteRecord, takeTurn, updateRecord } from "../db/write-records";
-import { Problem } from "./problem";
+import { noSuchDog, Problem } from "./problem";
 import { instantNow } from "./time";
 
 type OwnerRow = typeof owners.$inferSelect;
@@ -89,3 +89,23 @@ export async function saveSettings(
       await updateRecord(tx, { kind: "owner", dogId, id }, turn.version, { name: settings.name });
   }
 }
+
+/** Anyone can leave. Only the keeper can remove someone else. */
+export const removeOwner = (
+  db: Database,
+  userId: string,
+  dogId: string,
+  ownerId: string,
+): Promise<void> =>
+  transaction(db, async (tx) => {
+    const turn = await takeTurn(tx, dogId, userId);
+    if (!turn) throw noSuchDog();
+    const people = await ownersOf(tx, dogId);
+    if (!people.some(({ id }) => id === ownerId)) throw new Problem(404, "They have already left.");
+    if (people.length === 1)
+      throw new Problem(409, "You’re this dog’s only person, so you can’t leave.");
+    if (turn.ownerId !== ownerId && turn.ownerId !== people[0]?.id) {
+      throw new Problem(403, "Only the person who added this dog can remove others.");
+    }
+    await deleteRecord(tx, { kind: "owner", dogId, id: ownerId }, turn.version);
+  });

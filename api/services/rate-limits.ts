@@ -26,6 +26,16 @@ export const ALLOWANCES = {
     duration: HOUR,
     detail: "Too many codes were tried from this network. Try again later.",
   },
+  invites: {
+    points: 50,
+    duration: DAY,
+    detail: "That’s a lot of invites for one day. Try again tomorrow.",
+  },
+  inviteTries: {
+    points: 20,
+    duration: HOUR,
+    detail: "Too many invite codes were tried. Try again in an hour.",
+  },
   uploads: {
     points: LIMITS.uploadsPerDay,
     duration: DAY,

@@ -1,9 +1,11 @@
 import { currentCare, dueAdvice, type CareStatus } from "../care/status";
+import { isTreatment } from "../care/types";
 import type { Moment } from "../clock";
 import { daysBetween, plusDays, type Day } from "../days";
+import { isShared } from "../owners";
 import type { DogFile } from "../records";
 import { afterQuietHours, type QuietHours } from "./quiet-hours";
-import { gentleInstant, type Reminder } from "./reminder";
+import { CHECK_FIRST, gentleInstant, type Reminder } from "./reminder";
 
 // They are scheduled ahead, since the app may not be opened while the item waits.
 const LATER_FOLLOW_UPS = 3;
@@ -22,8 +24,11 @@ function remindAfter(intervalDays: number | null, daysLate: number): number[] {
   ];
 }
 
-const bodyOn = (day: Day, status: CareStatus): string =>
-  `${day === status.nextDue ? "It’s due today." : "It’s still on the list."} ${dueAdvice(status, day)}`;
+function bodyOn(day: Day, status: CareStatus, file: DogFile): string {
+  const lead = day === status.nextDue ? "It’s due today." : "It’s still on the list.";
+  const caution = isShared(file) && isTreatment(status.item.type) ? [CHECK_FIRST] : [];
+  return [lead, ...caution, dueAdvice(status, day)].join(" ");
+}
 
 export function careReminders(file: DogFile, quiet: QuietHours, now: Moment): Reminder[] {
   return currentCare(file).flatMap((status) => {
@@ -35,7 +40,7 @@ export function careReminders(file: DogFile, quiet: QuietHours, now: Moment): Re
         id: `care/${item.dogId}/${item.id}/${day}`,
         at: gentleInstant(day, item.time, quiet, now),
         title: `${item.title} for ${file.dog.name}`,
-        body: bodyOn(plusDays(day, afterQuietHours(item.time, quiet).daysLater), status),
+        body: bodyOn(plusDays(day, afterQuietHours(item.time, quiet).daysLater), status, file),
         target: { type: "care", dogId: item.dogId, careItemId: item.id, due },
       };
     });

@@ -2,8 +2,9 @@ import { instantOf, type Moment } from "../clock";
 import { daysBetween, plusDays } from "../days";
 import { dosesOf, type PlannedDose } from "../health/doses";
 import { LIMITS } from "../limits";
+import { isShared } from "../owners";
 import type { DogFile, Medicine } from "../records";
-import type { Reminder } from "./reminder";
+import { CHECK_FIRST, type Reminder } from "./reminder";
 
 // Enough to overflow the plan even if today's have all passed, so that a long course is seen to.
 const ENOUGH = LIMITS.reminders + LIMITS.dosesPerDay + 1;
@@ -28,7 +29,7 @@ export const doseReminders = (file: DogFile, now: Moment): Reminder[] =>
       id: `dose/${medicine.dogId}/${medicine.id}/${date}/${time}`,
       at: instantOf(date, time, now.timeZone),
       title: `${medicine.name} for ${file.dog.name}`,
-      body: "It’s time for this dose, as your vet asked.",
+      body: `It’s time for this dose. ${isShared(file) ? CHECK_FIRST : "Give it as your vet asked."}`,
       target: { type: "dose", dogId: medicine.dogId, medicineId: medicine.id, date, time },
     })),
   );

@@ -18,6 +18,9 @@ export interface Reminder {
   target: ReminderTarget | null;
 }
 
+/** A closed app can't know what a shared dog's other people have done. */
+export const CHECK_FIRST = "Check Wagday before giving it, in case someone else has.";
+
 export function gentleInstant(day: Day, wanted: ClockTime, quiet: QuietHours, now: Moment): number {
   const { time, daysLater } = afterQuietHours(wanted, quiet);
   return instantOf(plusDays(day, daysLater), time, now.timeZone);

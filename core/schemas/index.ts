@@ -3,6 +3,7 @@
  * app must not load it to show Today.
  */
 export * from "./fields";
+export * from "./invite";
 export * from "./kinds";
 export { scanResult } from "./scan";
 export * from "./sync";

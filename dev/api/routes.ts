@@ -5,6 +5,7 @@ import type { Ports } from "../../api/services/ports";
 import { fingerprint, newToken } from "../../api/services/secrets";
 import { instantNow, MINUTE_MS } from "../../api/services/time";
 import { inboxPage, type Inbox } from "./inbox";
+import { partnerOf } from "./sample/household";
 import { ensureSampleOwner, SAMPLE_EMAIL } from "./sample/owner";
 
 /** A sign-in token without the mail, or its hourly limit. */
@@ -27,5 +28,9 @@ export function devRoutes(api: Api, ports: Ports, inbox: Inbox): void {
   api.post("/dev/sample-owner", { schema: forEmail }, async ({ body }) => {
     await ensureSampleOwner(ports, body.email);
     return testLogin(ports, body.email);
+  });
+  api.post("/dev/sample-partner", { schema: forEmail }, async ({ body }) => {
+    await ensureSampleOwner(ports, body.email);
+    return testLogin(ports, partnerOf(body.email));
   });
 }

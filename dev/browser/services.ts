@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 import { showNote } from "@/lib/notes";
 import type { Services } from "@/lib/services";
 import { useLinks } from "@/stores/links";
+import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { devBilling } from "../stand-ins/billing";
 import { devNotifier } from "../stand-ins/notifier";
@@ -26,7 +27,11 @@ function actLikeAPhone(): void {
   addEventListener("storage", ({ key, newValue }) => {
     if (key === "keystore" && newValue) useSession.setState({ phase: "storage-unavailable" });
   });
-  useLinks.subscribe(() => history.replaceState(null, "", "/"));
+  const forgetLink = (): void => history.replaceState(null, "", "/");
+  useLinks.subscribe(forgetLink);
+  usePreferences.subscribe(
+    ({ inviteCode }) => inviteCode && location.hash.includes(inviteCode) && forgetLink(),
+  );
 }
 
 export function browserServices(apiUrl: string): Services {

@@ -5,14 +5,10 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Tap } from "@/components/Tap";
 import { LIGHT } from "@/constants/theme";
-import { send } from "@/lib/api/http";
-import { services } from "@/lib/services";
 import { usePreferences } from "@/stores/preferences";
-import { signIn, useSession } from "@/stores/session";
+import { useSession } from "@/stores/session";
 import { DevPanel } from "./DevPanel";
-
-const signInAsSample = async (): Promise<void> =>
-  signIn(await send(services, { method: "POST", url: "/dev/sample-owner", data: {} }));
+import { signInAs } from "./test-logins";
 
 /** Floats over the app: a tab in the margin for the panel, and the sample owner's way in. */
 export function DevHandle(): ReactElement {
@@ -26,12 +22,17 @@ export function DevHandle(): ReactElement {
       style={[StyleSheet.absoluteFill, styles.layer, tourSeen && styles.besideLogo]}
     >
       {isSignedOut && (
-        <Button label="Sample owner" variant="warm" size="pill" onPress={signInAsSample} />
+        <Button
+          label="Sample owner"
+          variant="warm"
+          size="pill"
+          onPress={() => signInAs("sample-owner")}
+        />
       )}
       <Tap label="Dev panel" onPress={() => setOpen(true)} style={styles.handle}>
         <Icon name="wrench" size={12} color="onWarm" />
       </Tap>
-      {isOpen && <DevPanel onClose={() => setOpen(false)} />}
+      {isOpen && <DevPanel isSignedOut={isSignedOut} onClose={() => setOpen(false)} />}
     </View>
   );
 }

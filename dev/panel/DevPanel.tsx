@@ -6,8 +6,15 @@ import { Sheet } from "@/components/Sheet";
 import { services } from "@/lib/services";
 import { PlanSwitches } from "./PlanSwitches";
 import { ScheduledReminders } from "./ScheduledReminders";
+import { signInAs } from "./test-logins";
 
-export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => (
+export const DevPanel = ({
+  isSignedOut,
+  onClose,
+}: {
+  isSignedOut: boolean;
+  onClose: () => void;
+}): ReactElement => (
   <SafeAreaProvider>
     <Sheet title="Dev panel" closeLabel="Close" onClose={onClose}>
       <ListRow
@@ -15,6 +22,13 @@ export const DevPanel = ({ onClose }: { onClose: () => void }): ReactElement => 
         title="Open the inbox"
         onPress={() => Linking.openURL(`${services.apiUrl}/dev/inbox`)}
       />
+      {isSignedOut && (
+        <ListRow
+          icon="account-outline"
+          title="Sign in as Sam, who shares the sample dogs"
+          onPress={() => signInAs("sample-partner").then(onClose)}
+        />
+      )}
       <PlanSwitches />
       <ScheduledReminders onOpen={onClose} />
     </Sheet>

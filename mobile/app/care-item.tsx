@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { currentCare, endCare, plusDays } from "@wagday/core";
+import { currentCare, endCare, isShared, plusDays } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton } from "@/components/Button";
 import { BackdateSheet } from "@/components/care/BackdateSheet";
@@ -11,6 +11,7 @@ import { Gone } from "@/components/Gone";
 import { NoteSheet } from "@/components/health/NoteSheet";
 import { Notice } from "@/components/Notice";
 import { Screen, TitleBar } from "@/components/Screen";
+import { SyncStatus } from "@/components/today/SyncStatus";
 import { useDog } from "@/hooks/useDog";
 import { useStored } from "@/hooks/useStored";
 import { useUnlocked } from "@/hooks/useUnlocked";
@@ -68,6 +69,7 @@ export function CareItemScreen({
   const edit = <IconButton label="Edit" icon="pencil-outline" onPress={() => setSheet("edit")} />;
   return (
     <Screen header={<TitleBar title={item.title} action={edit} />} footer={footer}>
+      {isShared(file) && <SyncStatus isShared />}
       {todays.length > 0 && (
         <Notice tone="tint" icon="check-circle-outline" title={careCredit(file, item, todays)} />
       )}

@@ -2,15 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import {
   addDog,
-  capitalise,
   changedFields,
   editDog,
   emptyFile,
   looksLikeOtherUnit,
   newDog,
-  PRONOUNS,
   rebuildRoutine,
-  remove,
   type Change,
   type DogDetails,
   type DogFile,
@@ -18,7 +15,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Button } from "@/components/Button";
-import { RemoveButton } from "@/components/ConfirmSheet";
+import { DeleteDogButton } from "@/components/dog/DeleteDogButton";
 import { DogAvatar } from "@/components/dog/DogAvatar";
 import { DogFields } from "@/components/dog/DogFields";
 import { DogPhotoButton } from "@/components/dog/DogPhotoButton";
@@ -37,7 +34,7 @@ import { actNow, newId } from "@/lib/now";
 import { useToday } from "@/stores/clock";
 import { selectDog } from "@/stores/preferences";
 import { useUser } from "@/stores/records";
-import { save, saveWithPhoto, type PhotoChoice } from "@/stores/saving";
+import { saveWithPhoto, type PhotoChoice } from "@/stores/saving";
 
 /** Adds a dog, or edits the one named. Nothing is saved until its suggestions are confirmed. */
 export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>): ReactElement {
@@ -87,6 +84,13 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
         <FieldMessage error="A detail above needs another look." />
       )}
       <Button label={`Save ${name || "dog"}`} onPress={unlocked(form.handleSubmit(review))} />
+      {!file && !formState.isDirty && (
+        <Button
+          label="I have an invite"
+          variant="text"
+          onPress={() => navigation.navigate("Join", {})}
+        />
+      )}
     </>
   );
   return (
@@ -108,16 +112,7 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
         </Share>
       </Row>
       <DogFields form={form} readBirth={readBirth} />
-      {file && (
-        <RemoveButton
-          label="Delete dog"
-          picture={<DogAvatar dog={file.dog} size={72} />}
-          title={`Delete ${file.dog.name}’s profile?`}
-          text={`${capitalise(PRONOUNS[file.dog.sex].his)} tasks, logs, scans and reminders will be removed. This can’t be undone.`}
-          confirmLabel="Delete profile"
-          onConfirm={async () => (await save([remove("dog", file.dog)])) && openToday()}
-        />
-      )}
+      {file && <DeleteDogButton file={file} onDeleted={openToday} />}
       {(formState.isDirty || photo !== undefined) && <LeaveGuard />}
       {doubted && before && (
         <UnitQuestion

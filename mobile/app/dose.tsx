@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { capitalise, findDose, monthOf, type ClockTime, type Day } from "@wagday/core";
+import { capitalise, findDose, isShared, monthOf, type ClockTime, type Day } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -9,6 +9,7 @@ import { MedicineSheet } from "@/components/medicine/MedicineSheet";
 import { Notice } from "@/components/Notice";
 import { Screen, TitleBar } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { SyncStatus } from "@/components/today/SyncStatus";
 import { useStored } from "@/hooks/useStored";
 import { readMonth } from "@/lib/db/dog-files";
 import { formatClock, formatRelative } from "@/lib/format";
@@ -63,6 +64,7 @@ export function DoseScreen({ route }: Props): ReactElement {
   );
   return (
     <Screen header={<TitleBar title={medicine.name} action={edit} />} footer={footer}>
+      {isShared(file) && <SyncStatus isShared />}
       {state !== "open" && (
         <Notice
           tone={state === "given" ? "tint" : "info"}

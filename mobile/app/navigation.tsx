@@ -16,6 +16,8 @@ import { CreditsScreen } from "./credits";
 import { DogFormScreen } from "./dog-form";
 import { DogProfileScreen } from "./dog-profile";
 import { DoseScreen } from "./dose";
+import { HouseholdScreen } from "./household";
+import { JoinScreen } from "./join";
 import { JournalScreen } from "./journal";
 import { NotificationTimesScreen } from "./notification-times";
 import { PastRecapScreen } from "./past-recap";
@@ -96,6 +98,8 @@ const Stack = createNativeStackNavigator({
         Journal: onDemand(() => JournalScreen),
         Dose: onDemand(() => DoseScreen),
         VetSummary: onDemand(() => VetSummaryScreen),
+        Household: onDemand(() => HouseholdScreen),
+        Join: onDemand(() => JoinScreen),
         Credits: onDemand(() => CreditsScreen),
       },
     },

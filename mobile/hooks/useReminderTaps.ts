@@ -5,22 +5,30 @@ import type { ReminderTap } from "@/lib/notifier";
 import { now } from "@/lib/now";
 import { services } from "@/lib/services";
 import { markCareDone } from "@/stores/care";
+import { myDeeds } from "@/stores/deeds";
 import { markDose } from "@/stores/doses";
 import { selectDog } from "@/stores/preferences";
 import { useRecords } from "@/stores/records";
+import { syncNow } from "@/stores/sync";
 
 const fileOf = (dogId?: string): DogFile | undefined =>
   useRecords.getState().files.find(({ dog }) => dog.id === dogId);
 
-/** A reminder for something that has been dealt with since marks nothing. */
+const SYNC_WAIT_MS = 3000;
+
+/** Once for this owner. If someone else did it too, both are recorded: a double must show. */
 async function markDone(file: DogFile, target: ReminderTarget): Promise<void> {
   if (target.type === "dose") {
     const dose = findDose(file, target);
-    if (dose && dose.state !== "given") await markDose(dose, "given");
+    const gaveIt = dose?.state === "given" && myDeeds(file, dose.records).length > 0;
+    if (dose && !gaveIt) await markDose(dose, "given");
     return;
   }
   const status = currentCare(file).find(({ item }) => item.id === target.careItemId);
-  if (status?.nextDue === target.due) await markCareDone(file, status.item, now().day);
+  if (!status) return;
+  const othersDidIt = status.lastLogs.length > 0 && myDeeds(file, status.lastLogs).length === 0;
+  if (status.nextDue === target.due || othersDidIt)
+    await markCareDone(file, status.item, now().day);
 }
 
 /** Opens what a tapped reminder is about. */
@@ -28,6 +36,8 @@ export function useReminderTaps(): void {
   const navigation = useNavigation();
   useEffect(() => {
     async function open({ target, isDone }: ReminderTap): Promise<void> {
+      if (target)
+        await Promise.race([syncNow(), new Promise((over) => setTimeout(over, SYNC_WAIT_MS))]);
       const file = fileOf(target?.dogId);
       if (!target || !file)
         return navigation.dispatch(StackActions.popTo("Tabs", { screen: "Today" }));

@@ -1,22 +1,29 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
 import { useIsLocked } from "@/stores/entitlement";
+import { usePreferences } from "@/stores/preferences";
 import { useRecords } from "@/stores/records";
 import { useSession } from "@/stores/session";
 import { startUpkeep } from "@/stores/upkeep";
 import { useReminderTaps } from "./useReminderTaps";
 
-/** Leads an owner who has just signed in, and turns out to have no dog, to Add Dog. */
+/** Leads to an invite that a link brought. Without one, a new owner with no dog gets Add Dog. */
 function useFirstScreen(): void {
   const navigation = useNavigation();
   const isFresh = useSession((session) => session.isFresh);
+  const inviteCode = usePreferences((preferences) => preferences.inviteCode);
   const hasHeard = useRecords(({ hasEverSynced }) => hasEverSynced);
   useEffect(() => {
+    if (inviteCode) {
+      usePreferences.setState({ inviteCode: null });
+      useSession.setState({ isFresh: false });
+      return navigation.navigate("Join", { code: inviteCode });
+    }
     if (!isFresh || !hasHeard) return;
     useSession.setState({ isFresh: false });
     const { files, arrivingDogIds } = useRecords.getState();
     if (files.length + arrivingDogIds.length === 0) navigation.navigate("DogForm", {});
-  }, [hasHeard, isFresh, navigation]);
+  }, [hasHeard, inviteCode, isFresh, navigation]);
 }
 
 /** Shows the paywall once each time the app is found locked, but never over another screen. */

@@ -1,4 +1,4 @@
-import { daysBetween, type ClockTime, type Day, type WeightUnit } from "@wagday/core";
+import { daysBetween, momentAt, type ClockTime, type Day, type WeightUnit } from "@wagday/core";
 import { getCalendars, getLocales } from "expo-localization";
 
 const STYLES = {
@@ -31,6 +31,10 @@ function format(style: Style, utc: string): string {
 
 export const formatDay = (day: Day, style: Exclude<Style, "time">): string => format(style, day);
 export const formatClock = (time: ClockTime): string => format("time", `2000-01-01T${time}:00Z`);
+
+/** The date, on this phone, of a UTC instant. */
+export const formatDayOf = (instant: string): string =>
+  formatDay(momentAt(Date.parse(instant), getCalendars()[0].timeZone ?? "UTC").day, "dated");
 
 /** "22 May", with the year when it isn't this one. */
 export const formatDate = (day: Day, today: Day): string =>

@@ -27,7 +27,7 @@ export const useEntitlement = create<EntitlementState>()(
   ),
 );
 
-export function hearEntitlement(entitlement: Entitlement): void {
+function hearEntitlement(entitlement: Entitlement): void {
   if (entitlement.userId !== useRecords.getState().user.id) return;
   const held = useEntitlement.getState();
   const heard = {
@@ -38,13 +38,21 @@ export function hearEntitlement(entitlement: Entitlement): void {
   if (JSON.stringify(heard) !== JSON.stringify(held)) useEntitlement.setState(heard);
 }
 
+/** Call before asking. An answer that a purchase has overtaken must not lock the app again. */
+export function expectEntitlement(): (answer: Entitlement) => void {
+  const before = useEntitlement.getState().entitlement;
+  return (answer) => {
+    if (useEntitlement.getState().entitlement === before) hearEntitlement(answer);
+  };
+}
+
 export function forgetEntitlement(): void {
   useEntitlement.setState(useEntitlement.getInitialState());
 }
 
 /** At launch and on resume. Without a connection, the cached state stands. */
 export const checkEntitlement = (): Promise<void> =>
-  services.billing.getEntitlement().then(hearEntitlement, () => {});
+  services.billing.getEntitlement().then(expectEntitlement(), () => {});
 
 export const startBilling = ({ connection }: Account): (() => void) =>
   services.billing.serve({

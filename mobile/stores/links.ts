@@ -1,6 +1,6 @@
 import { addEventListener, getInitialURL } from "expo-linking";
 import { create } from "zustand";
-import { finishTour } from "./preferences";
+import { finishTour, usePreferences } from "./preferences";
 import { useSession } from "./session";
 
 /** What links have brought, until a screen has dealt with it. */
@@ -11,6 +11,8 @@ interface Links {
 export const useLinks = create<Links>(() => ({ signInToken: null }));
 
 function receiveLink(url: string | null): void {
+  const inviteCode = url?.match(/\/invite\/?\?(?:.*&)?code=(\w+)/)?.[1];
+  if (inviteCode) usePreferences.setState({ inviteCode });
   const signInToken = url?.match(/\/sign-in\/?\?(?:.*&)?token=([\w-]+)/)?.[1];
   if (signInToken && useSession.getState().phase === "signed-out") {
     finishTour();

@@ -13,6 +13,12 @@ interface Preferences {
   milestonesShown: Record<string, Day | null>;
   /** The scan that the gallery is open for, in case the app is killed meanwhile. */
   pickingFor: { dogId: string; area: ScanArea } | null;
+  /** From a link. It is kept here because signing in may restart the app. */
+  inviteCode: string | null;
+  /** When the owner's last open invite expires. Until then, someone may join at any moment. */
+  invitingUntil: string;
+  /** To the minute. */
+  lastSyncedAt: string | null;
 }
 
 export const usePreferences = create<Preferences>()(
@@ -23,6 +29,9 @@ export const usePreferences = create<Preferences>()(
       foldedSlots: [],
       milestonesShown: {},
       pickingFor: null,
+      inviteCode: null,
+      invitingUntil: "",
+      lastSyncedAt: null,
     }),
     {
       name: "preferences",

@@ -6,7 +6,9 @@ import { services } from "@/lib/services";
 import { exchange } from "@/lib/sync/exchange";
 import { removeSpentFiles, sendNextPhoto, type PhotoContext } from "@/lib/sync/photos";
 import { createWorker, type Worker } from "@/lib/sync/worker";
-import { hearEntitlement } from "./entitlement";
+import { useClock } from "./clock";
+import { expectEntitlement } from "./entitlement";
+import { usePreferences } from "./preferences";
 import { isCurrent, reloadRecords, type Account } from "./records";
 
 interface SyncState {
@@ -17,6 +19,13 @@ interface SyncState {
 
 /** Set each time that a sync ends, well or not. */
 export const useSync = create<SyncState>(() => ({ hasTried: false, isOffline: false }));
+
+function noteSynced(): void {
+  const lastSyncedAt = useClock.getState().instant;
+  if (usePreferences.getState().lastSyncedAt !== lastSyncedAt)
+    usePreferences.setState({ lastSyncedAt });
+  useSync.setState({ hasTried: true, isOffline: false });
+}
 
 let workers: { records: Worker; photos: Worker } | null = null;
 
@@ -32,6 +41,7 @@ export function startSyncing(account: Account, onRejected: (status: 401 | 410) =
 
   const records = createWorker(
     async () => {
+      const hearEntitlement = expectEntitlement();
       const { reply, changed, again } = await exchange({
         db,
         newId,
@@ -43,7 +53,7 @@ export function startSyncing(account: Account, onRejected: (status: 401 | 410) =
         await reloadRecords(account);
         await removeSpentFiles(photoContext);
       }
-      if (!again) useSync.setState({ hasTried: true, isOffline: false });
+      if (!again) noteSynced();
       return again;
     },
     (error) => {

@@ -1,4 +1,4 @@
-import { rebuildRoutine } from "@wagday/core";
+import { isShared, rebuildRoutine } from "@wagday/core";
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import { forgetFormats } from "@/lib/format";
@@ -7,6 +7,7 @@ import { updateRecaps } from "@/lib/recaps";
 import { createWorker } from "@/lib/sync/worker";
 import { advanceClock, useClock } from "./clock";
 import { checkEntitlement, startBilling } from "./entitlement";
+import { usePreferences } from "./preferences";
 import { reloadRecords, useRecords, type Account } from "./records";
 import { refreshReminders } from "./reminders";
 import { AFTER_PAINT_MS, save } from "./saving";
@@ -14,6 +15,7 @@ import { openDrafts } from "./scan-drafts";
 import { syncNow, useSync } from "./sync";
 
 const MINUTE_MS = 60_000;
+const POLL_MS = 3000;
 
 /** Makes the records that any phone would make: the tasks that newly fit, and past recaps. */
 async function generateRecords(account: Account): Promise<boolean> {
@@ -28,6 +30,16 @@ async function generateRecords(account: Account): Promise<boolean> {
     void syncNow();
   }
   return false;
+}
+
+/** There is no push, so an open app asks what the others have done. Offline, the back-off rules. */
+function pollWhileShared(): () => void {
+  const timer = setInterval(() => {
+    const isWatching = AppState.currentState === "active" && !useSync.getState().isOffline;
+    const isInviting = usePreferences.getState().invitingUntil > useClock.getState().instant;
+    if (isWatching && (isInviting || useRecords.getState().files.some(isShared))) void syncNow();
+  }, POLL_MS);
+  return () => clearInterval(timer);
 }
 
 function tickEachMinute(): () => void {
@@ -62,6 +74,7 @@ export function startUpkeep(account: Account): () => void {
     openDrafts(account),
     startBilling(account),
     tickEachMinute(),
+    pollWhileShared(),
     useClock.subscribe((clock, before) => clock.day !== before.day && catchUp()),
     useSync.subscribe(({ hasTried }) => hasTried && generator.run()),
     useRecords.subscribe(() => setTimeout(refreshReminders, AFTER_PAINT_MS)),

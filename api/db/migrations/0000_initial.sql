@@ -217,6 +217,15 @@ CREATE TABLE "vaccines" (
 	CONSTRAINT "vaccines_dog_id_id_pk" PRIMARY KEY("dog_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code_hash" text NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"dog_ids" uuid[] NOT NULL,
+	"expires_at" timestamptz NOT NULL,
+	CONSTRAINT "invites_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "badges" (
 	"dog_id" uuid NOT NULL,
 	"id" text NOT NULL,
@@ -367,6 +376,7 @@ ALTER TABLE "medicine_revisions" ADD CONSTRAINT "medicine_revisions_dog_id_dogs_
 ALTER TABLE "medicines" ADD CONSTRAINT "medicines_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaccines" ADD CONSTRAINT "vaccines_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "completions" ADD CONSTRAINT "completions_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "measurements" ADD CONSTRAINT "measurements_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -395,6 +405,7 @@ CREATE INDEX "medicine_revisions_dog_id_version_index" ON "medicine_revisions" U
 CREATE INDEX "medicines_dog_id_version_index" ON "medicines" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "notes_dog_id_version_index" ON "notes" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "vaccines_dog_id_version_index" ON "vaccines" USING btree ("dog_id","version");--> statement-breakpoint
+CREATE INDEX "invites_inviter_id_index" ON "invites" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "badges_dog_id_version_index" ON "badges" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "completions_dog_id_version_index" ON "completions" USING btree ("dog_id","version");--> statement-breakpoint
 CREATE INDEX "measurements_dog_id_version_index" ON "measurements" USING btree ("dog_id","version");--> statement-breakpoint

@@ -3,6 +3,7 @@ export * from "./billing";
 export * from "./care";
 export * from "./dog";
 export * from "./health";
+export * from "./invites";
 export * from "./routine";
 export * from "./scans";
 export * from "./sync";

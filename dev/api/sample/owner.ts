@@ -8,6 +8,7 @@ import { careHistory } from "./care";
 import { sampleDog } from "./dogs";
 import { healthHistory } from "./health";
 import { routineHistory } from "./history";
+import { addPartner } from "./household";
 import { scanHistory, storeScanPhotos } from "./scans";
 import { storeDog } from "./store";
 
@@ -18,13 +19,14 @@ export interface SampleSize {
   days: number;
   /** For each dog. */
   scans?: number;
+  isShared?: boolean;
 }
 
 /** Makes Alex, with dogs and their history, unless the address has an account already. */
 export async function ensureSampleOwner(
   ports: Ports,
   email: string,
-  size: SampleSize = { dogs: 2, days: 92 },
+  size: SampleSize = { dogs: 2, days: 92, isShared: true },
 ): Promise<void> {
   const { db } = ports;
   if (await db.$count(users, eq(users.email, email))) return;
@@ -44,5 +46,6 @@ export async function ensureSampleOwner(
       ...scans,
     ]);
     await storeScanPhotos(ports, scans);
+    if (size.isShared) await addPartner(db, user, dog.id);
   }
 }

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { LIMITS } from "@wagday/core";
+import { LIMITS, listOf } from "@wagday/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/Card";
 import { DogAvatar } from "@/components/dog/DogAvatar";
 import { Icon } from "@/components/Icon";
-import { Wrap } from "@/components/Layout";
+import { Divider, Wrap } from "@/components/Layout";
+import { ListRow } from "@/components/ListRow";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { useTheme } from "@/hooks/useTheme";
@@ -20,6 +21,9 @@ export function DogsCard(): ReactElement {
   const navigation = useNavigation();
   const unlocked = useUnlocked();
   const files = useRecords((records) => records.files);
+  const myId = useRecords(({ user }) => user.id);
+  const people = files.flatMap(({ owner }) => owner).filter(({ userId }) => userId !== myId);
+  const others = new Map(people.map(({ userId, name }) => [userId, name || "someone"]));
 
   function addDog(): void {
     if (files.length < LIMITS.dogsPerOwner) navigation.navigate("DogForm", {});
@@ -51,6 +55,13 @@ export function DogsCard(): ReactElement {
           </Text>
         </Tap>
       </Wrap>
+      <Divider />
+      <ListRow
+        icon="account-multiple-outline"
+        title="Household"
+        value={others.size > 0 ? listOf(["You", ...others.values()]) : "Just you"}
+        onPress={() => navigation.navigate("Household")}
+      />
     </Card>
   );
 }

@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { capitalise, momentAt } from "@wagday/core";
+import { capitalise } from "@wagday/core";
 import type { ReactElement } from "react";
 import { PurchaseNotices } from "@/components/billing/PurchaseNotices";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Wrap } from "@/components/Layout";
 import { usePurchases } from "@/hooks/usePurchases";
-import { formatDay } from "@/lib/format";
-import { useClock } from "@/stores/clock";
+import { formatDayOf } from "@/lib/format";
 import { useEntitlement, useIsLocked } from "@/stores/entitlement";
 
 export function PlanCard(): ReactElement {
   const navigation = useNavigation();
-  const timeZone = useClock((clock) => clock.timeZone);
   const isLocked = useIsLocked();
   const { entitlement } = useEntitlement();
   const { trouble, restore, manage } = usePurchases();
@@ -22,11 +20,7 @@ export function PlanCard(): ReactElement {
     <Card
       icon="star-outline"
       label={plan ? `${capitalise(plan)} plan` : isLocked ? "No plan" : "Free trial"}
-      aside={
-        until && !isLocked
-          ? `Until ${formatDay(momentAt(Date.parse(until), timeZone).day, "dated")}`
-          : undefined
-      }
+      aside={until && !isLocked ? `Until ${formatDayOf(until)}` : undefined}
     >
       {!plan && (
         <Button label="See plans" size="compact" onPress={() => navigation.navigate("Paywall")} />

@@ -33,7 +33,7 @@ export function CodeField({ length, value, error, onChange, onSubmit }: Props): 
                 index === cursorAt ? { borderWidth: 2, borderColor: theme.accent } : resting,
               ]}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.3}>
+              <Text variant={length > 6 ? "button" : "title"} maxFontSizeMultiplier={1.3}>
                 {value[index]}
               </Text>
             </View>

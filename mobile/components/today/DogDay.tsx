@@ -2,6 +2,7 @@ import {
   careCalendar,
   daysBetween,
   dosesOn,
+  isShared,
   planDay,
   slotOf,
   SLOTS,
@@ -75,7 +76,7 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
         {...tally(entries)}
       />
       <TrialNote />
-      <SyncStatus />
+      <SyncStatus isShared={isShared(file)} />
       <RemindersOff onlyIfUnasked />
       <DogNews file={file} />
       {SLOTS.map((slot) => (
