@@ -6,7 +6,7 @@ import { fingerprint, newToken } from "../../api/services/secrets";
 import { instantNow, MINUTE_MS } from "../../api/services/time";
 import { inboxPage, type Inbox } from "./inbox";
 import { partnerOf } from "./sample/household";
-import { ensureSampleOwner, SAMPLE_EMAIL } from "./sample/owner";
+import { ensureSampleOwner, SAMPLE_EMAIL, USUAL_SAMPLE } from "./sample/owner";
 
 /** A sign-in token without the mail, or its hourly limit. */
 export async function testLogin({ db }: Ports, email: string): Promise<{ token: string }> {
@@ -21,14 +21,19 @@ export async function testLogin({ db }: Ports, email: string): Promise<{ token: 
 export function devRoutes(api: Api, ports: Ports, inbox: Inbox): void {
   const schema = { hide: true };
   const forEmail = { ...schema, body: z.object({ email: z.string().default(SAMPLE_EMAIL) }) };
+  const querystring = z.object({ dogs: z.coerce.number().max(50).default(USUAL_SAMPLE.dogs) });
 
   api.get("/dev/inbox", { schema }, (_, reply) => sendPage(reply, inboxPage(inbox.mails)));
   api.get("/dev/inbox.json", { schema }, () => inbox.mails);
   api.post("/dev/login", { schema: forEmail }, ({ body }) => testLogin(ports, body.email));
-  api.post("/dev/sample-owner", { schema: forEmail }, async ({ body }) => {
-    await ensureSampleOwner(ports, body.email);
-    return testLogin(ports, body.email);
-  });
+  api.post(
+    "/dev/sample-owner",
+    { schema: { ...forEmail, querystring } },
+    async ({ body, query }) => {
+      await ensureSampleOwner(ports, body.email, { ...USUAL_SAMPLE, ...query });
+      return testLogin(ports, body.email);
+    },
+  );
   api.post("/dev/sample-partner", { schema: forEmail }, async ({ body }) => {
     await ensureSampleOwner(ports, body.email);
     return testLogin(ports, partnerOf(body.email));

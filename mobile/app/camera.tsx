@@ -3,7 +3,7 @@ import { PRONOUNS } from "@wagday/core";
 import { CameraView, useCameraPermissions } from "expo-camera";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { AppState, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button, IconButton } from "@/components/Button";
 import { Gone } from "@/components/Gone";
 import { CameraControls } from "@/components/scan/CameraControls";
@@ -40,6 +40,7 @@ export function CameraScreen({
   const { retakes, ...subject } = route.params;
   const navigation = useNavigation();
   const dog = useDog(subject.dogId)?.dog;
+  const isTall = useWindowDimensions().height > 700;
   const camera = useRef<CameraView>(null);
   const [permission, , checkPermission] = useCameraPermissions({ request: true });
   const [isReady, setReady] = useState(false);
@@ -81,9 +82,11 @@ export function CameraScreen({
   );
   const footer = (
     <>
-      <Text variant="secondary" color="textSoft" centered style={styles.advice}>
-        If {he} pulls away, try again when {he}’s sleepy.
-      </Text>
+      {isTall && (
+        <Text variant="secondary" color="textSoft" centered style={styles.advice}>
+          If {he} pulls away, try again when {he}’s sleepy.
+        </Text>
+      )}
       <CameraControls isReady={isReady} onShutter={shoot} onGallery={pick} />
     </>
   );

@@ -83,7 +83,10 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
       {Object.keys(formState.errors).length > 0 && (
         <FieldMessage error="A detail above needs another look." />
       )}
-      <Button label={`Save ${name || "dog"}`} onPress={unlocked(form.handleSubmit(review))} />
+      <Button
+        label={`Save ${name && name.length <= 12 ? name : "dog"}`}
+        onPress={unlocked(form.handleSubmit(review))}
+      />
       {!file && !formState.isDirty && (
         <Button
           label="I have an invite"

@@ -89,7 +89,7 @@ export function TitleBar({ title, closes, action }: TitleBarProps): ReactElement
         <Text
           role="heading"
           variant={title.length > 17 ? "cardTitle" : "title"}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
           centered
           fill
         >

@@ -3,6 +3,9 @@ import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 import { TYPE, type ColorRole, type TypeVariant } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
+// Type that is large already grows less, or a phone would fit less than a word of it.
+const MOST_GROWTH: Partial<Record<TypeVariant, number>> = { display: 1, hero: 1.3, title: 1.3 };
+
 interface Props extends TextProps {
   variant?: TypeVariant;
   color?: ColorRole;
@@ -22,6 +25,7 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[
         variants[variant],
@@ -57,7 +61,7 @@ export const Heading = ({ parts, variant = "title" }: HeadingProps): ReactElemen
 
 const variants = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({
-  wrap: { flexShrink: 1, maxWidth: "100%" },
+  wrap: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   centered: { textAlign: "center" },
   fill: { flex: 1 },
 });

@@ -181,8 +181,8 @@ export class Phone {
   }
 
   /** axe finds nothing here, in light or dark. With SHOTS set, it also keeps both pictures there. */
-  async audit(name) {
-    for (const colorScheme of ["dark", "light"]) {
+  async audit(name, schemes = ["dark", "light"]) {
+    for (const colorScheme of schemes) {
       await this.page.emulateMedia({ colorScheme });
       // Colours are judged once sheets and fades have come to rest.
       await this.page.waitForTimeout(colorScheme === "dark" ? 600 : 100);

@@ -22,11 +22,13 @@ export interface SampleSize {
   isShared?: boolean;
 }
 
+export const USUAL_SAMPLE: SampleSize = { dogs: 2, days: 92, isShared: true };
+
 /** Makes Alex, with dogs and their history, unless the address has an account already. */
 export async function ensureSampleOwner(
   ports: Ports,
   email: string,
-  size: SampleSize = { dogs: 2, days: 92, isShared: true },
+  size = USUAL_SAMPLE,
 ): Promise<void> {
   const { db } = ports;
   if (await db.$count(users, eq(users.email, email))) return;

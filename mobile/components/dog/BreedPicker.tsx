@@ -21,6 +21,8 @@ interface Props {
 }
 
 const MOST_MATCHES = 12;
+// Focusing a field that isn't in place yet scrolls it out of the sheet.
+const FOCUS_AFTER_MS = 200;
 
 export function BreedPicker({ onChoose, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState("");
@@ -54,7 +56,7 @@ export function BreedPicker({ onChoose, onClose }: Props): ReactElement {
   }, [onChoose, text]);
   return (
     <SheetFrame
-      onSettled={() => search.current?.focus()}
+      onSettled={() => setTimeout(() => search.current?.focus(), FOCUS_AFTER_MS)}
       tall
       label="Choose a breed"
       onClose={onClose}

@@ -47,7 +47,7 @@ export function BreathCounter({
           onPress={countBreath}
           style={[styles.disc, { backgroundColor: theme.action }]}
         >
-          <Text variant="display" color="onAction" allowFontScaling={false}>
+          <Text variant="display" color="onAction">
             {taps}
           </Text>
           <Text variant="rowTitle" color="onAction" centered>

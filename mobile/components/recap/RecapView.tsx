@@ -67,7 +67,7 @@ export function RecapView({ recap, dogName, label, period }: Props): ReactElemen
             </Text>
           </Share>
         </Wrap>
-        <Wrap gap={6}>
+        <Wrap gap={6} style={styles.tiles}>
           <CountTile count={recap.bestStreak} noun="day" rest="in a row" />
           <CountTile count={recap.careDone} noun="care item" rest="done" />
           <CountTile count={recap.careOverdue} noun="care item" rest="still due" isNeutral />
@@ -92,10 +92,11 @@ export function RecapView({ recap, dogName, label, period }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  tiles: { marginHorizontal: -8, marginTop: 4 },
   headline: { justifyContent: "center" },
   tile: {
     flexGrow: 1,
-    minWidth: "22%",
+    minWidth: "20%",
     alignItems: "center",
     paddingVertical: 8,
     paddingHorizontal: 2,

@@ -67,7 +67,7 @@ export function DogsCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dog: { width: "30%", alignItems: "center", gap: 4 },
+  dog: { minWidth: "30%", maxWidth: "100%", alignItems: "center", gap: 4 },
   add: {
     width: AVATAR,
     height: AVATAR,

@@ -20,7 +20,7 @@ export function PortionCard({ dog, portion }: { dog: Dog; portion: Portion }): R
         <Disc size={76} color="onAction">
           <Art source={bowl} height={76} width={76} />
         </Disc>
-        <Share least={140}>
+        <Share least={170}>
           <Text variant="label" color="onWarm">
             {dog.name}’s portion
           </Text>
