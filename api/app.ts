@@ -15,7 +15,7 @@ import { householdRoutes } from "./routes/household";
 import { legalRoutes } from "./routes/legal";
 import { linkRoutes } from "./routes/links";
 import { mediaRoutes } from "./routes/media";
-import { sendProblem } from "./routes/problems";
+import { refuseUnreadable, sendProblem } from "./routes/problems";
 import { scanRoutes } from "./routes/scans";
 import { statusRoutes } from "./routes/status";
 import { syncRoutes } from "./routes/sync";
@@ -41,7 +41,14 @@ export async function buildApp(ports: Ports, options: HttpOptions = {}): Promise
     bodyLimit: 64 * 1024,
     requestTimeout: 120_000,
     frameworkErrors: sendProblem,
+    clientErrorHandler: refuseUnreadable,
+    // Refusing the whole body would let one change hold up every other in its sync.
+    onProtoPoisoning: "remove",
+    onConstructorPoisoning: "remove",
+    // A request that got in as the server began to stop is answered like any other.
+    return503OnClosing: false,
   });
+  api.removeContentTypeParser("text/plain");
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(sendProblem);

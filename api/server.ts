@@ -12,12 +12,22 @@ import type { Ports } from "./services/ports";
 import { MINUTE_MS } from "./services/time";
 import { readSettings } from "./settings";
 
+// Longer than a scan can take.
+const LONGEST_STOP_MS = 30_000;
+
 const settings = readSettings(process.env);
+
+const giveUp =
+  (task: string) =>
+  (error: NodeJS.ErrnoException): never => {
+    console.error(`Wagday can't ${task}: ${error.message || error.code}`);
+    process.exit(1);
+  };
 
 const ports: Ports = {
   db: connect(settings.DATABASE_URL),
   mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-  photoFolder: await diskPhotoFolder(settings.MEDIA_DIR),
+  photoFolder: await diskPhotoFolder(settings.MEDIA_DIR).catch(giveUp("use MEDIA_DIR")),
   analyzer: configuredAnalyzer(settings),
   stores: {
     apple: settings.apple && configuredAppStore(settings.apple),
@@ -31,19 +41,16 @@ const ports: Ports = {
   },
 };
 
-await migrateDatabase(ports.db).catch((error: NodeJS.ErrnoException) => {
-  console.error(
-    `Wagday can't prepare the database at DATABASE_URL: ${error.message || error.code}`,
-  );
-  process.exit(1);
-});
+await migrateDatabase(ports.db).catch(giveUp("prepare the database at DATABASE_URL"));
 
 const api = await buildApp(ports, {
   trustProxy: settings.TRUSTED_PROXIES,
   logger: {
     level: settings.LOG_LEVEL,
-    // Links carry their token in the query, so only the path is logged.
-    serializers: { req: ({ method, url }: FastifyRequest) => ({ method, url: url.split("?")[0] }) },
+    // A link's token can end up anywhere in a mangled address, so only the route is logged.
+    serializers: {
+      req: ({ method, routeOptions }: FastifyRequest) => ({ method, url: routeOptions.url }),
+    },
   },
 });
 
@@ -51,13 +58,17 @@ const tidyUp = (): Promise<void> =>
   sweep(ports).catch(() => api.log.error("Housekeeping failed, and will run again in an hour."));
 const housekeeping = setInterval(tidyUp, 60 * MINUTE_MS);
 
-for (const signal of ["SIGINT", "SIGTERM"]) {
-  process.once(signal, async () => {
-    clearInterval(housekeeping);
-    await api.close();
-    await ports.db.$client.end();
-  });
+async function stop(): Promise<void> {
+  clearInterval(housekeeping);
+  // Closing ends only the connections that are idle now. A proxy would keep the others open.
+  setInterval(() => api.server.closeIdleConnections(), 100).unref();
+  setTimeout(() => api.server.closeAllConnections(), LONGEST_STOP_MS).unref();
+  await api.close();
+  await ports.db.$client.end();
 }
+for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, stop);
 
-await api.listen({ port: settings.PORT, host: settings.HOST });
+await api
+  .listen({ port: settings.PORT, host: settings.HOST })
+  .catch(giveUp("listen on HOST and PORT"));
 await tidyUp();

@@ -7,6 +7,18 @@ const address = (protocol: RegExp, example: string): z.ZodURL =>
 
 const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+]);
+const proxies = list.refine(
+  (items) => items.every((item) => proxy.safeParse(item).success && !item.endsWith("/0")),
+  "must list addresses or ranges, like 127.0.0.1,10.0.0.0/8",
+);
+
 const vision = z.object({
   VISION_URL: address(/^https?$/, "http://localhost:11434/v1").optional(),
   VISION_MODEL: z.string().default("qwen3.5:4b"),
@@ -48,7 +60,7 @@ const schema = z.object({
   MEDIA_DIR: z.string("is missing"),
   PORT: z.coerce.number("is missing, or not a number").int().min(0).max(65_535),
   HOST: z.string().default("0.0.0.0"),
-  TRUSTED_PROXIES: list.optional(),
+  TRUSTED_PROXIES: proxies.optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_SHA256: list.default([]),

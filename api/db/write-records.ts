@@ -98,6 +98,12 @@ export async function updateRecord(
   return (await update.where(matching(key))).rowCount === 1;
 }
 
+/** A record that this transaction has just written, whole. */
+export async function heldRecord(tx: Queries, key: RecordKey): Promise<Record<string, unknown>> {
+  const [row] = await tx.select().from(RECORD_TABLES[key.kind]).where(matching(key));
+  return row!;
+}
+
 /** False when it was deleted before. */
 export async function deleteRecord(tx: Queries, key: RecordKey, version: number): Promise<boolean> {
   await tx.delete(RECORD_TABLES[key.kind]).where(matching(key));

@@ -22,19 +22,26 @@ async function uploadIn(request: FastifyRequest): Promise<Buffer> {
 }
 
 export function mediaRoutes(api: Api, ports: Ports): void {
-  api.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 5 } });
+  // A scope of its own, so that no other route takes multipart bodies.
+  api.register(async (uploads: Api) => {
+    await uploads.register(multipart, {
+      limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 5 },
+    });
 
-  api.post(
-    "/media",
-    {
-      schema: {
-        summary: "Store a photo, sent as the multipart field `file`",
-        consumes: ["multipart/form-data"],
-        response: { 200: z.object({ url: z.string() }) },
+    uploads.post(
+      "/media",
+      {
+        schema: {
+          summary: "Store a photo, sent as the multipart field `file`",
+          consumes: ["multipart/form-data"],
+          response: { 200: z.object({ url: z.string() }) },
+        },
       },
-    },
-    async (request) => ({ url: await storePhoto(ports, request.caller, await uploadIn(request)) }),
-  );
+      async (request) => ({
+        url: await storePhoto(ports, request.caller, await uploadIn(request)),
+      }),
+    );
+  });
 
   api.get(
     "/media/:id",

@@ -1,9 +1,21 @@
-import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type {
+  ConnectionError,
+  FastifyBaseLogger,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from "fastify";
 import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
 import { Problem } from "../services/problem";
 
 // Node's socket errors, and PostgreSQL's classes for connections, rollbacks, resources, shutdown.
 const OUTAGE_CODE = /^(E[A-Z_]+|(08|40|53|55|57)\w{3})$/;
+
+const UNREADABLE: Record<string, [status: number, detail: string]> = {
+  HPE_HEADER_OVERFLOW: [431, "That request’s address or headers are too long."],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, "That request took too long to arrive. Try again."],
+};
 
 /** Drizzle's wrapper quotes the query's values, which are owners' data. Only its cause is logged. */
 const rootCause = (error: Error): Error & { code?: string } =>
@@ -41,15 +53,29 @@ export function prepareFailure(
   return problem;
 }
 
+const detailsOf = ({ status, message: detail, options: { code } }: Problem): string =>
+  JSON.stringify({ type: "about:blank", title: STATUS_CODES[status], status, detail, code });
+
 /** Every error but a web form's leaves as RFC 9457 problem details. */
 export function sendProblem(
   error: FastifyError | Problem,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { status, message: detail, options } = prepareFailure(error, request, reply);
-  const title = STATUS_CODES[status];
-  return reply
-    .type("application/problem+json")
-    .send(JSON.stringify({ type: "about:blank", title, status, detail, code: options.code }));
+  const problem = prepareFailure(error, request, reply);
+  return reply.type("application/problem+json").send(detailsOf(problem));
+}
+
+/** Node gives up on these before there is a reply to send, so the answer goes onto the socket. */
+export function refuseUnreadable({ code }: ConnectionError, socket: Socket): void {
+  const [status, detail] = UNREADABLE[code] ?? [400, "That is not a request that we can read."];
+  const body = detailsOf(new Problem(status, detail));
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    "content-type: application/problem+json",
+    `content-length: ${Buffer.byteLength(body)}`,
+    "connection: close",
+  ];
+  if (socket.writable) socket.write([...head, "", body].join("\r\n"));
+  socket.destroy();
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from "@wagday/core";
-import { inArray } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { Database, Queries } from "../db/connection";
 import { rateLimits } from "../db/schema";
@@ -72,6 +72,8 @@ const limiter = (db: Database, allowance: Allowance): RateLimiterPostgres =>
     clearExpiredByTimeout: false,
   });
 
+const keyOf = (allowance: string, who: string): string => `${allowance}:${fingerprint(who)}`;
+
 /** Counts one use by `who`, and throws a 429 past the allowance. */
 export async function spend(db: Database, allowance: Allowance, who: string): Promise<void> {
   try {
@@ -83,6 +85,14 @@ export async function spend(db: Database, allowance: Allowance, who: string): Pr
   }
 }
 
+/** The limiter's own `reward` would open the next hour or day below zero. */
+async function refund(db: Database, allowance: Allowance, who: string): Promise<void> {
+  await db
+    .update(rateLimits)
+    .set({ points: sql`greatest(${rateLimits.points} - 1, 0)` })
+    .where(eq(rateLimits.key, keyOf(allowance, who)));
+}
+
 /** As `spend`, but `work` that fails costs nothing: an outage must not lock an owner out. */
 export async function spendOn<T>(
   db: Database,
@@ -90,19 +100,21 @@ export async function spendOn<T>(
   who: string,
   work: () => Promise<T>,
 ): Promise<T> {
-  await spend(db, allowance, who);
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof Problem && error.status >= 500) {
-      await limiter(db, allowance).reward(fingerprint(who));
-    }
+  async function refundAndThrow(error: unknown): Promise<never> {
+    await Promise.allSettled([refund(db, allowance, who)]);
     throw error;
   }
+  // Refused tries are given back too, or they would fill the room that failed ones leave.
+  await spend(db, allowance, who).catch((error: unknown) =>
+    error instanceof Problem ? refundAndThrow(error) : Promise.reject(error),
+  );
+  return work().catch((error: unknown) =>
+    error instanceof Problem && error.status < 500 ? Promise.reject(error) : refundAndThrow(error),
+  );
 }
 
 /** Removes every count that is kept for `who`. */
 export async function forgetSpending(tx: Queries, who: string): Promise<void> {
-  const keys = Object.keys(ALLOWANCES).map((allowance) => `${allowance}:${fingerprint(who)}`);
+  const keys = Object.keys(ALLOWANCES).map((allowance) => keyOf(allowance, who));
   await tx.delete(rateLimits).where(inArray(rateLimits.key, keys));
 }

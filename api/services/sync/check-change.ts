@@ -1,20 +1,10 @@
-import {
-  birthDateProblem,
-  DAY_MS,
-  ENDS_BEFORE_START,
-  endsInOrder,
-  isPossible,
-  type Change,
-  type Fields,
-  type Kind,
-  type SyncRequest,
-  type UserSettings,
-} from "@wagday/core";
+import type { Change, Kind, SyncRequest, UserSettings } from "@wagday/core";
 import { RECORD_SCHEMAS, recordId, userSettings, uuid } from "@wagday/core/schemas";
 import { z } from "zod";
 import type { RecordKey } from "../../db/write-records";
 import { Problem } from "../problem";
 import { instantNow } from "../time";
+import { checkSense } from "./check-sense";
 
 type Values = Record<string, unknown>;
 export type Envelope = SyncRequest["changes"][number];
@@ -53,25 +43,6 @@ function withDates(kind: Kind, sent: Values): Values {
     date: takesDay ? happenedAt.slice(0, 10) : undefined,
     ...sent,
   };
-}
-
-/** The rules that need today's date, or two fields together. */
-function checkSense(kind: Kind, fields: Values): void {
-  if (kind === "dog" && typeof fields.birthDate === "string") {
-    const { birthDate } = fields;
-    // The owner's today is within a day of the server's.
-    const problems = [-DAY_MS, DAY_MS].map((offset) =>
-      birthDateProblem(birthDate, instantNow(offset).slice(0, 10)),
-    );
-    if (problems[0] && problems[1]) throw new Problem(422, problems[0]);
-  }
-  if (kind === "medicine" && !endsInOrder(fields)) throw new Problem(422, ENDS_BEFORE_START);
-  if (kind === "measurement") {
-    const { type, value } = fields as Partial<Fields<"measurement">>;
-    if (type && value !== undefined && !isPossible(type, value)) {
-      throw new Problem(422, `${value} is not a possible value for ${type}.`);
-    }
-  }
 }
 
 const isWritable = (kind: string): kind is Kind =>
