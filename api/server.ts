@@ -7,6 +7,7 @@ import { smtpMailer } from "./adapters/smtp-mailer";
 import { configuredAnalyzer } from "./adapters/vision-analyzer";
 import { buildApp } from "./app";
 import { connect, migrateDatabase } from "./db/connection";
+import { rootCause } from "./routes/problems";
 import { sweep } from "./services/housekeeping";
 import type { Ports } from "./services/ports";
 import { MINUTE_MS } from "./services/time";
@@ -19,8 +20,9 @@ const settings = readSettings(process.env);
 
 const giveUp =
   (task: string) =>
-  (error: NodeJS.ErrnoException): never => {
-    console.error(`Wagday can't ${task}: ${error.message || error.code}`);
+  (error: Error): never => {
+    const { message, code } = rootCause(error);
+    console.error(`Wagday can't ${task}: ${message || code}`);
     process.exit(1);
   };
 

@@ -18,7 +18,7 @@ const UNREADABLE: Record<string, [status: number, detail: string]> = {
 };
 
 /** Drizzle's wrapper quotes the query's values, which are owners' data. Only its cause is logged. */
-const rootCause = (error: Error): Error & { code?: string } =>
+export const rootCause = (error: Error): Error & { code?: string } =>
   error.cause instanceof Error ? rootCause(error.cause) : error;
 
 function asProblem(error: FastifyError | Problem): Problem {
