@@ -15,20 +15,15 @@ export const isShared = ({ owner }: Pick<DogFile, "owner">): boolean => owner.le
 export const isKeeper = ({ owner }: Pick<DogFile, "owner">, userId: string): boolean =>
   (ownersInOrder(owner)[0]?.userId ?? userId) === userId;
 
-/** "you", a first name, or "someone" for a person who has since left. */
-export function nameOfDoer(
+/** A deed that the server hasn't seen yet was done on this phone. */
+export const isDoneBy = (
   { owner }: Pick<DogFile, "owner">,
   userId: string,
   { by }: Deed,
-): string {
-  const doer = owner.find(({ id }) => id === by);
-  return by === null || doer?.userId === userId ? "you" : doer?.name || "someone";
-}
+): boolean => by === null || owner.some((each) => each.id === by && each.userId === userId);
 
-/** One person's undo never erases what another of the dog's people did. */
-export const undoable = <D extends Deed>(
-  { owner }: Pick<DogFile, "owner">,
-  userId: string,
-  deeds: D[],
-): D[] =>
-  deeds.filter(({ by }) => !owner.some((other) => other.id === by && other.userId !== userId));
+/** "you", a first name, or "someone" for a person who has since left. */
+export const nameOfDoer = (file: Pick<DogFile, "owner">, userId: string, deed: Deed): string =>
+  isDoneBy(file, userId, deed)
+    ? "you"
+    : file.owner.find(({ id }) => id === deed.by)?.name || "someone";

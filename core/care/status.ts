@@ -70,3 +70,7 @@ export function lateHeartwormAdvice(
 /** The due date that logging `date` would leave. */
 export const dueAfter = ({ item, lastLogs }: CareStatus, date: Day): Day | null =>
   careStatus(item, [...lastLogs, { careItemId: item.id, date } as CareLog]).nextDue;
+
+/** A treatment with more than one log on the same day. */
+export const isDoubled = (item: CareItem, logsOfDay: CareLog[]): boolean =>
+  isTreatment(item.type) && logsOfDay.length > 1;

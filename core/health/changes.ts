@@ -2,28 +2,39 @@ import { addCare, editCare, endCare } from "../care/changes";
 import { currentCare, type CareStatus } from "../care/status";
 import { DEFAULT_CARE_TIME } from "../care/types";
 import { create, edit, remove, type Act, type Change } from "../changes";
-import type { Day } from "../days";
+import { plusDays, type Day } from "../days";
 import { ageInWeeks } from "../dog/age";
 import { type Dog, type DogFile, type Fields, type Medicine, type Vaccine } from "../records";
 import { revise } from "../revisions";
-import type { PlannedDose } from "./doses";
+import { doseDayFrom, type PlannedDose } from "./doses";
 
-export type MedicineDetails = Omit<Fields<"medicine">, "createdAt">;
+export type MedicineDetails = Omit<Fields<"medicine">, "createdAt" | "countsFrom">;
 
 export const ENDS_BEFORE_START = "The end can’t be before the start.";
 export const endsInOrder = ({ startsOn, endsOn }: Partial<MedicineDetails>): boolean =>
   !startsOn || !endsOn || startsOn <= endsOn;
 
 export const addMedicine = (dogId: string, details: MedicineDetails, act: Act): Change =>
-  create("medicine", dogId, act.newId(), { ...details, createdAt: act.instant });
+  create("medicine", dogId, act.newId(), { ...details, countsFrom: null, createdAt: act.instant });
+
+/** A new repeat counts from the latest dose day, or a longer one could bring the next dose closer. */
+function countsFromAfter(medicine: Medicine, wanted: Medicine, today: Day): Day | null {
+  if (wanted.startsOn !== medicine.startsOn) return null;
+  if (wanted.everyDays === medicine.everyDays) return medicine.countsFrom;
+  return doseDayFrom(medicine, plusDays(today, 1 - medicine.everyDays));
+}
 
 export function editMedicine(
   medicine: Medicine,
-  wanted: Partial<MedicineDetails>,
+  details: Partial<MedicineDetails>,
   today: Day,
 ): Change[] {
-  const { id: medicineId, times, everyDays, startsOn, endsOn } = medicine;
-  const before = { medicineId, times, everyDays, startsOn, endsOn, date: today };
+  const { id: medicineId, times, everyDays, startsOn, countsFrom, endsOn } = medicine;
+  const before = { medicineId, times, everyDays, startsOn, countsFrom, endsOn, date: today };
+  const wanted = {
+    ...details,
+    countsFrom: countsFromAfter(medicine, { ...medicine, ...details }, today),
+  };
   return [
     ...revise("medicineRevision", medicine, wanted, before),
     ...edit("medicine", medicine, wanted),

@@ -92,7 +92,11 @@ export function logEntries(file: DogFile, units: WeightUnit): LogEntry[] {
       detail: type === "illness" ? (ongoing ? "Ongoing" : "Over") : undefined,
     }),
   };
-  const lists: RecordLists = file;
+  // A vaccine that was marked done in the calendar is one event, under one id.
+  const lists: RecordLists = {
+    ...file,
+    careLog: file.careLog.filter((log) => !file.vaccine.some(({ id }) => id === log.id)),
+  };
   const entriesOf = <K extends LoggedKind>(kind: K): LogEntry[] =>
     lists[kind].map(
       (record) => ({ kind, record, date: dateOf(record), ...wordings[kind](record) }) as LogEntry,

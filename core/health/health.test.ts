@@ -143,3 +143,31 @@ test("journal search forgives case, accents and word order", () => {
   );
   expect(searchEntries(entries, " otis's  CREME ").map(({ title }) => title)).toEqual(["Crème"]);
 });
+
+test.each([
+  [1, "given", ["09:00", "21:00"], ["09:00 open", "20:00 given"]],
+  [1, "given", ["07:00", "14:00", "21:00"], ["07:00 open", "14:00 open", "20:00 given"]],
+  [0, "skipped", ["11:00", "20:00"], ["08:00 skipped", "11:00 open", "20:00 open"]],
+])("with dose %d %s, new times %j leave the right ones open", (index, status, times, doses) => {
+  const file = marked(withMedicine(), index, status);
+  expect(dosesAre(after(file, editMedicine(file.medicine[0], { times }, TODAY)), TODAY)).toEqual(
+    doses,
+  );
+});
+
+test("a longer repeat counts from the latest dose", () => {
+  const before = withMedicine({ everyDays: 3, startsOn: "2027-03-03" });
+  const file = after(before, editMedicine(before.medicine[0], { everyDays: 7 }, TODAY));
+  expect([9, 10, 12, 16].map((date) => dosesOn(file, plusDays(TODAY, date - 10)).length)).toEqual([
+    2, 0, 0, 2,
+  ]);
+  expect(reminders(file)[0].target.date).toBe("2027-03-16");
+});
+
+test("a dose given twice is flagged, also when it was moved in between", () => {
+  const once = marked(withMedicine({ times: ["08:00"] }), 0);
+  const again = (time) => after(once, logDose({ ...dosesOn(once, TODAY)[0], time }, "given", act));
+  expect(
+    [once, again("08:00"), again("13:00")].map((file) => dosesOn(file, TODAY)[0].isDoubled),
+  ).toEqual([false, true, true]);
+});

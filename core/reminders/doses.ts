@@ -1,6 +1,6 @@
 import { instantOf, type Moment } from "../clock";
-import { daysBetween, plusDays } from "../days";
-import { dosesOf, type PlannedDose } from "../health/doses";
+import { plusDays } from "../days";
+import { doseDayFrom, dosesOf, type PlannedDose } from "../health/doses";
 import { LIMITS } from "../limits";
 import { isShared } from "../owners";
 import type { DogFile, Medicine } from "../records";
@@ -10,12 +10,9 @@ import { CHECK_FIRST, type Reminder } from "./reminder";
 const ENOUGH = LIMITS.reminders + LIMITS.dosesPerDay + 1;
 
 function openDoses(file: DogFile, medicine: Medicine, { day: today }: Moment): PlannedDose[] {
-  const { startsOn, endsOn, everyDays } = medicine;
+  const { endsOn, everyDays } = medicine;
   const doses: PlannedDose[] = [];
-  let day = plusDays(
-    startsOn,
-    Math.max(0, Math.ceil(daysBetween(startsOn, today) / everyDays)) * everyDays,
-  );
+  let day = doseDayFrom(medicine, today);
   for (; doses.length < ENOUGH && day <= (endsOn ?? day); day = plusDays(day, everyDays)) {
     doses.push(...dosesOf(file, medicine, day).filter(({ state }) => state === "open"));
   }

@@ -9,8 +9,8 @@ export const day = z.iso.date(DATE_MESSAGE).refine(inOurEra, DATE_MESSAGE);
 export const clockTime = z.iso.time({ precision: -1, error: "Choose a time of day." });
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(inOurEra, DATE_MESSAGE)
-  .overwrite((value) => new Date(value).toJSON() ?? value);
+  .overwrite((value) => new Date(value).toJSON() ?? value)
+  .refine(inOurEra, DATE_MESSAGE);
 
 export const uuid = z.guid().toLowerCase();
 export const recordId = z.string().regex(/^[\w@:.-]{1,120}$/, "That is not a record id.");

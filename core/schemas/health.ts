@@ -27,6 +27,8 @@ export const medicine = z.object({
     .refine((times) => new Set(times).size === times.length, "Two of these times are the same."),
   everyDays: repeatDays,
   startsOn: day,
+  /** The dose day from which a changed repeat counts. Otherwise it counts from the start. */
+  countsFrom: orNull(day),
   /** The last day with doses. */
   endsOn: orNull(day),
   createdAt: instant,
@@ -34,7 +36,7 @@ export const medicine = z.object({
 
 /** A medicine's schedule before a change on `date`. */
 export const medicineRevision = medicine
-  .pick({ times: true, everyDays: true, startsOn: true, endsOn: true })
+  .pick({ times: true, everyDays: true, startsOn: true, countsFrom: true, endsOn: true })
   .extend({ medicineId: recordId, date: day });
 
 export const dose = z.object({

@@ -11,6 +11,8 @@ import { entitlementRoutes, standInStore } from "./billing";
 import { openInbox, type Inbox, type ReceivedMail } from "./inbox";
 import { devRoutes } from "./routes";
 
+const THIS_COMPUTER = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
 export interface DevApiOptions {
   databaseUrl: string;
   mediaDir: string;
@@ -60,9 +62,10 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
   await migrateDatabase(ports.db);
 
   const api = await buildApp(ports);
-  await api.register(cors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
-    methods: ["GET", "POST", "DELETE"],
+  await api.register(cors, { origin: THIS_COMPUTER, methods: ["GET", "POST", "DELETE"] });
+  // A 401 or 410 is answered before the plugin's hook runs, and the app must be able to read it.
+  api.addHook("onError", async ({ headers: { origin = "" } }, reply) => {
+    if (THIS_COMPUTER.test(origin)) reply.header("access-control-allow-origin", origin);
   });
   devRoutes(api, ports, inbox);
   entitlementRoutes(api, ports);

@@ -10,6 +10,7 @@ const INHERITED = /^(PATH|HOME|USER|TMPDIR|PG\w+)$/;
 
 export interface ApiProcess {
   url: string;
+  pid?: number;
   /** Gives the exit code once it has ended, or null if the signal killed it. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -65,6 +66,7 @@ export async function startApiProcess(
 
   return {
     url,
+    pid: child.pid,
     stop(signal = "SIGTERM") {
       child.kill(signal);
       return ended;

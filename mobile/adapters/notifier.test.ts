@@ -2,7 +2,7 @@ import { beforeEach, expect, jest, test } from "@jest/globals";
 import { getCalendars } from "expo-localization";
 import { Platform } from "react-native";
 import { reconcile } from "@/lib/notifier";
-import { now } from "@/lib/now";
+import { checkTimeZone, now } from "@/lib/now";
 import { system } from "../../test/native/expo-notifications";
 import config from "../app.json";
 import { createNotifier } from "./notifier";
@@ -88,6 +88,7 @@ test("Android declares exact alarms, and offers the way to allow them", () => {
 });
 
 test("the day follows the system's time zone, not the one that the engine started in", () => {
-  const dayIn = (timeZone) => getCalendars.mockReturnValueOnce([{ timeZone }]) && now().day;
+  const dayIn = (timeZone) =>
+    getCalendars.mockReturnValueOnce([{ timeZone }]) && checkTimeZone() && now().day;
   expect(dayIn("Pacific/Kiritimati") > dayIn("Pacific/Pago_Pago")).toBe(true);
 });

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { currentCare, endCare, isShared, plusDays } from "@wagday/core";
+import { currentCare, endCare, isDoubled, isShared, plusDays } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { Button, IconButton } from "@/components/Button";
 import { BackdateSheet } from "@/components/care/BackdateSheet";
@@ -9,6 +9,7 @@ import { CareSummary } from "@/components/care/CareSummary";
 import { RemoveButton } from "@/components/ConfirmSheet";
 import { Gone } from "@/components/Gone";
 import { NoteSheet } from "@/components/health/NoteSheet";
+import { DoubleDose } from "@/components/medicine/DoubleDose";
 import { Notice } from "@/components/Notice";
 import { Screen, TitleBar } from "@/components/Screen";
 import { SyncStatus } from "@/components/today/SyncStatus";
@@ -83,6 +84,7 @@ export function CareItemScreen({
             A few words now will help next time.
           </Notice>
         )}
+      {isDoubled(item, todays) && <DoubleDose dogId={dogId} />}
       <CareSummary status={status} dogName={file.dog.name} />
       {logs && <CareHistory file={file} item={item} logs={logs} />}
       {sheet === "note" && (

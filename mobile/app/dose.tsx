@@ -5,6 +5,7 @@ import { Button, IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { RemindersOff } from "@/components/care/RemindersOff";
 import { Gone } from "@/components/Gone";
+import { DoubleDose } from "@/components/medicine/DoubleDose";
 import { MedicineSheet } from "@/components/medicine/MedicineSheet";
 import { Notice } from "@/components/Notice";
 import { Screen, TitleBar } from "@/components/Screen";
@@ -72,11 +73,7 @@ export function DoseScreen({ route }: Props): ReactElement {
           title={doseCredit(file, dose)}
         />
       )}
-      {state === "given" && records.length > 1 && (
-        <Notice tone="warm" icon="stethoscope" title="This dose was given more than once">
-          Call your vet or a poison line now, with the packet to hand.
-        </Notice>
-      )}
+      {dose.isDoubled && <DoubleDose dogId={dogId} />}
       <Card icon="pill" label={`A dose for ${file.dog.name}`}>
         <Text variant="title">
           {capitalise(formatRelative(date, today))}, {formatClock(time)}
@@ -91,7 +88,14 @@ export function DoseScreen({ route }: Props): ReactElement {
         </Card>
       )}
       <RemindersOff />
-      {isEditing && <MedicineSheet dogId={dogId} medicine={medicine} onClose={navigation.goBack} />}
+      {isEditing && (
+        <MedicineSheet
+          file={file}
+          medicine={medicine}
+          onChanged={navigation.goBack}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </Screen>
   );
 }

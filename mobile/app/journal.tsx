@@ -73,7 +73,12 @@ export function JournalScreen({ route }: StaticScreenProps<{ dogId: string }>): 
         title={`${file.dog.name}’s journal`}
         action={<IconButton label="Add an entry" icon="plus" onPress={add} />}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        style={styles.bleed}
+        contentContainerStyle={styles.inset}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+      >
         <Segments
           label="Show"
           options={Object.keys(FILTERS)}
@@ -142,5 +147,7 @@ export function JournalScreen({ route }: StaticScreenProps<{ dogId: string }>): 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.cards },
   above: { paddingBottom: 16 },
+  bleed: { marginHorizontal: -SPACE.margin },
+  inset: { paddingHorizontal: SPACE.margin },
   gap: { height: SPACE.rows },
 });

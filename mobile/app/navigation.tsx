@@ -53,7 +53,7 @@ function BehindTabs({ children }: { children: ReactNode }): ReactNode {
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <FloatingTabs {...props} />,
-  screenOptions: { headerShown: false },
+  screenOptions: { headerShown: false, freezeOnBlur: true },
   screens: {
     Today: TodayScreen,
     Scan: onDemand(() => ScanScreen),

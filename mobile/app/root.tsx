@@ -10,10 +10,12 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { Button } from "@/components/Button";
 import { CrashGuard } from "@/components/CrashGuard";
 import { EmptyState } from "@/components/EmptyState";
+import { loadIcons } from "@/components/Icon";
 import { NoteToast } from "@/components/NoteToast";
 import { Screen } from "@/components/Screen";
 import { DARK, LIGHT } from "@/constants/theme";
 import { ThemeContext } from "@/hooks/useTheme";
+import { now } from "@/lib/now";
 import { provideServices, type Services } from "@/lib/services";
 import { followLinks } from "@/stores/links";
 import { restoreSession, useSession } from "@/stores/session";
@@ -64,7 +66,10 @@ export function createApp(services: Services): ComponentType {
   const started = Promise.allSettled([
     restoreSession().then(followLinks),
     loadAsync({ Poppins_400Regular, Poppins_600SemiBold }),
+    loadIcons(),
   ]);
+  // SQLite opens on another thread. Meanwhile this one loads the navigator and the time zone data.
+  setTimeout(() => [Navigation, now()]);
   return function App() {
     const [isReady, setReady] = useState(false);
     useEffect(() => void started.then(() => setReady(true)), []);

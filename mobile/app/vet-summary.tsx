@@ -15,8 +15,8 @@ import { useStored } from "@/hooks/useStored";
 import { readJournal } from "@/lib/db/journal";
 import { showNote } from "@/lib/notes";
 import { services } from "@/lib/services";
-import { summariseForVet } from "@/lib/vet-summary";
-import { vetSummaryPage } from "@/lib/vet-summary-page";
+import { vetSummaryPage } from "@/lib/vet-summary/page";
+import { summariseForVet } from "@/lib/vet-summary/summary";
 import { useToday } from "@/stores/clock";
 import { useUser } from "@/stores/records";
 

@@ -26,6 +26,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      aria-level={rest.role === "heading" ? (variant === "label" ? 2 : 1) : undefined}
       {...rest}
       style={[
         variants[variant],

@@ -1,6 +1,7 @@
 import {
   careStatus,
   currentWeight,
+  isDoneBy,
   logEntries,
   nameOfDoer,
   weightIn,
@@ -12,7 +13,7 @@ import {
 import Papa from "papaparse";
 
 const BYTE_ORDER_MARK = "\uFEFF";
-const COLUMNS = ["Date", "Dog", "Kind", "Entry", "Value", "Details", "By"];
+const COLUMNS = ["Date", "Dog", "Kind", "Entry", "Value", "Details", "By", "Recorded (UTC)"];
 
 /** Every record, with the values that are worked out on read filled in. */
 export function toJson(user: User, entitlement: Entitlement | null, files: DogFile[]): string {
@@ -48,7 +49,13 @@ export function toCsv(user: User, files: DogFile[]): string {
       asText(entry.title),
       valueOf(entry, user),
       asText(entry.detail),
-      "by" in entry.record ? asText(nameOfDoer(file, user.id, entry.record)) : "",
+      "by" in entry.record
+        ? asText(
+            (isDoneBy(file, user.id, entry.record) && user.name) ||
+              nameOfDoer(file, user.id, entry.record),
+          )
+        : "",
+      entry.record.createdAt.slice(0, 16).replace("T", " "),
     ]),
   );
   return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data });

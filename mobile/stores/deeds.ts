@@ -1,9 +1,9 @@
 import {
   capitalise,
+  isDoneBy,
   nameOfDoer,
   remove,
   takeBack,
-  undoable,
   type Change,
   type DogFile,
   type Kind,
@@ -24,7 +24,7 @@ export async function saveDeed(changes: Change[], note: ShortNote): Promise<bool
 }
 
 export const myDeeds = <D extends Deed>(file: DogFile, deeds: D[]): D[] =>
-  undoable(file, myId(), deeds);
+  deeds.filter((deed) => isDoneBy(file, myId(), deed));
 
 /** Takes back the owner's own among `deeds`, or says whose they are. */
 export async function undoDeeds(file: DogFile, kinds: Kind[], deeds: Deed[]): Promise<void> {

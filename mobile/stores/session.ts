@@ -7,6 +7,7 @@ import { deleteOwnerDatabase, openOwnerDatabase, ownerKeyFor } from "@/lib/db/ow
 import { storeUser } from "@/lib/db/snapshot";
 import { localUnits } from "@/lib/format";
 import { services } from "@/lib/services";
+import { advanceClock } from "./clock";
 import { forgetEntitlement, useEntitlement } from "./entitlement";
 import { finishTour, forgetOwnerPreferences, usePreferences } from "./preferences";
 import { currentAccount, reloadRecords, useRecords, type Account } from "./records";
@@ -38,6 +39,7 @@ async function openAccount({ token, ownerKey }: Secret, user?: User): Promise<vo
   const db = await openOwnerDatabase(ownerKey);
   if (user) await db.write((sql) => storeUser(sql, user));
   const account: Account = { ownerKey, db, connection: { apiUrl: services.apiUrl, token } };
+  advanceClock();
   useRecords.setState({ account });
   await reloadRecords(account);
   startSyncing(account, (status) =>

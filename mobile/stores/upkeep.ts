@@ -16,6 +16,8 @@ import { syncNow, useSync } from "./sync";
 
 const MINUTE_MS = 60_000;
 const POLL_MS = 3000;
+// Today is on the screen before the first request is made.
+const LAUNCH_WAIT_MS = 250;
 
 /** Makes the records that any phone would make: the tasks that newly fit, and past recaps. */
 async function generateRecords(account: Account): Promise<boolean> {
@@ -44,11 +46,16 @@ function pollWhileShared(): () => void {
 
 function tickEachMinute(): () => void {
   let timer: ReturnType<typeof setTimeout>;
-  const tick = (): void => {
-    advanceClock();
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  const wait = (): void => {
+    timer = setTimeout(
+      () => {
+        advanceClock();
+        wait();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
   };
-  tick();
+  wait();
   return () => clearTimeout(timer);
 }
 
@@ -67,7 +74,9 @@ export function startUpkeep(account: Account): () => void {
   });
   const network = addNetworkStateListener(({ isConnected }) => isConnected && syncNow());
   const generator = createWorker(() => generateRecords(account));
+  const launch = setTimeout(catchUp, LAUNCH_WAIT_MS);
   const stops = [
+    () => clearTimeout(launch),
     () => resume.remove(),
     () => network.remove(),
     generator.stop,
@@ -75,10 +84,12 @@ export function startUpkeep(account: Account): () => void {
     startBilling(account),
     tickEachMinute(),
     pollWhileShared(),
-    useClock.subscribe((clock, before) => clock.day !== before.day && catchUp()),
+    useClock.subscribe(
+      (clock, before) =>
+        (clock.day !== before.day || clock.timeZone !== before.timeZone) && catchUp(),
+    ),
     useSync.subscribe(({ hasTried }) => hasTried && generator.run()),
     useRecords.subscribe(() => setTimeout(refreshReminders, AFTER_PAINT_MS)),
   ];
-  catchUp();
   return () => stops.forEach((stop) => stop());
 }

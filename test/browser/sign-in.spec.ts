@@ -92,8 +92,9 @@ test("offline, sign-in asks for a connection", async ({ phone }) => {
 
 test("a token that a reinstall left in the keystore signs nobody in", async ({ phone }) => {
   await phone.signIn();
+  await phone.page.goto("/health");
   await phone.page.evaluate(() => localStorage.removeItem("preferences"));
-  await phone.page.reload();
+  await phone.page.goto("/");
   await phone.tap("Skip");
   await phone.page.reload();
   await phone.sees("Welcome to Wagday");

@@ -7,6 +7,7 @@ const medicineSchedule = {
   times: text().array().notNull(),
   everyDays: integer().notNull(),
   startsOn: date().notNull(),
+  countsFrom: date(),
   endsOn: date(),
 };
 

@@ -14,6 +14,7 @@ import { photos } from "../../../api/db/schema";
 import type { Ports } from "../../../api/services/ports";
 import { actOn } from "./history";
 
+const MOST_PHOTOS = 40;
 const AREAS: ScanArea[] = ["paws", "ears", "ears", "teeth"];
 
 export const scanHistory = (ports: Ports, dog: Dog, days: Day[], count: number): Change[] =>
@@ -24,7 +25,7 @@ export const scanHistory = (ports: Ports, dog: Dog, days: Day[], count: number):
       ...composeResult(area, { areaVisible: true, findings: [] }),
       notice: "This is a sample result.",
     };
-    const photoUri = `${ports.publicUrl}/media/${id}`;
+    const photoUri = index < MOST_PHOTOS ? `${ports.publicUrl}/media/${id}` : null;
     return create("scan", dog.id, id, {
       area,
       date,
@@ -38,7 +39,7 @@ export const scanHistory = (ports: Ports, dog: Dog, days: Day[], count: number):
 /** Gives each stored scan the one sample picture. A scan and its photo share an id. */
 export async function storeScanPhotos({ db, photoFolder }: Ports, scans: Change[]): Promise<void> {
   const picture = await readFile(join(import.meta.dirname, "picture.jpg"));
-  for (const { recordId: id, dogId } of scans) {
+  for (const { recordId: id, dogId } of scans.slice(0, MOST_PHOTOS)) {
     await photoFolder.write(id, picture);
     await db
       .insert(photos)

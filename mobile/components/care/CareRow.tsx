@@ -3,6 +3,7 @@ import {
   capitalise,
   describeRepeat,
   dueAdvice,
+  isDoubled,
   isTreatment,
   loggedKinds,
   type CareEntry,
@@ -12,6 +13,7 @@ import {
 } from "@wagday/core";
 import type { ReactElement } from "react";
 import { CheckBox } from "@/components/CheckBox";
+import { DOUBLED_CHIP } from "@/components/medicine/DoubleDose";
 import { StripedRow, type Stripe } from "@/components/StripedRow";
 import { formatClock, formatRelative } from "@/lib/format";
 import { careCredit, markCareDone } from "@/stores/care";
@@ -56,7 +58,7 @@ export function CareRow({ file, entry, namesDog }: Props): ReactElement {
     <StripedRow
       stripe={state === "due" ? "outline" : stripeFor(item.type)}
       title={title}
-      chip={state === "due" ? { text: "Due" } : undefined}
+      chip={state === "due" ? { text: "Due" } : isDoubled(item, logs) ? DOUBLED_CHIP : undefined}
       detail={detailOf(entry, today)}
       note={careCredit(file, item, logs)}
       onPress={status && open}

@@ -10,6 +10,7 @@ interface Props {
   onSave: () => unknown;
   /** Given for an entry that exists. */
   onDelete?: () => Promise<boolean>;
+  onDeleted?: () => void;
   /** What goes with it. */
   deletes?: string;
   onClose: () => void;
@@ -25,23 +26,28 @@ export const EntrySheet = ({
   onDelete,
   deletes = "",
   onClose,
+  onDeleted = onClose,
   children,
 }: Props): ReactElement => (
   <Sheet
     title={title}
     guarded={isDirty}
     onClose={onClose}
-    actions={<Button label={`Save ${noun}`} onPress={onSave} />}
+    actions={
+      <>
+        <Button label={`Save ${noun}`} onPress={onSave} />{" "}
+        {onDelete && (
+          <RemoveButton
+            label={`Delete ${noun}`}
+            title={`Delete this ${noun}?`}
+            text={`${deletes} This can’t be undone.`.trim()}
+            confirmLabel="Delete it"
+            onConfirm={async () => (await onDelete()) && onDeleted()}
+          />
+        )}
+      </>
+    }
   >
     {children}
-    {onDelete && (
-      <RemoveButton
-        label={`Delete ${noun}`}
-        title={`Delete this ${noun}?`}
-        text={`${deletes} This can’t be undone.`.trim()}
-        confirmLabel="Delete it"
-        onConfirm={async () => (await onDelete()) && onClose()}
-      />
-    )}
   </Sheet>
 );

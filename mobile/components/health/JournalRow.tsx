@@ -1,10 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { nextVaccine, valueFlag, type DogFile, type LogEntry } from "@wagday/core";
+import {
+  isShared,
+  nameOfDoer,
+  nextVaccine,
+  valueFlag,
+  type DogFile,
+  type LogEntry,
+} from "@wagday/core";
 import type { ReactElement } from "react";
 import { StripedRow } from "@/components/StripedRow";
 import { formatClock, formatRelative } from "@/lib/format";
 import { describeCourse } from "@/lib/medicine";
 import { useToday } from "@/stores/clock";
+import { useRecords } from "@/stores/records";
 
 interface Props {
   file: DogFile;
@@ -15,12 +23,14 @@ interface Props {
 export function JournalRow({ file, entry, onEdit }: Props): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const myId = useRecords(({ user }) => user.id);
   const { kind, record } = entry;
   const next = kind === "vaccine" && nextVaccine(file, record)?.nextDue;
   const parts = [
     entry.category,
     kind === "medicine" ? describeCourse(record, today) : formatRelative(entry.date, today),
     kind === "dose" && formatClock(record.time),
+    isShared(file) && "by" in record && `by ${nameOfDoer(file, myId, record)}`,
     next && `next ${formatRelative(next, today, "on ")}`,
     kind === "measurement" && valueFlag(record.type, record.value),
     kind === "note" && record.photoUri && "with a photo",

@@ -42,7 +42,7 @@ function PartingButton({
       {isAsking && (
         <ConfirmSheet
           title={`${action}?`}
-          text={`${isMe ? "You" : "They"} will lose ${dogName}’s records, photos and reminders. Everyone else keeps them.`}
+          text={`${isMe ? "You" : "They"} will lose ${dogName}’s records, photos and reminders. The others keep them, and the longest-standing is the first owner.`}
           confirmLabel={action}
           closeLabel="Cancel"
           onConfirm={part}
@@ -68,7 +68,7 @@ export function PeopleCard({ file }: { file: DogFile }): ReactElement {
             <PersonRow
               key={owner.id}
               name={isMe ? (user.name ? `${user.name} (you)` : "You") : owner.name || "Someone"}
-              detail={`${index === 0 ? "Since" : "Joined"} ${formatDayOf(owner.joinedAt)}`}
+              detail={`${index === 0 ? "First owner, since" : "Joined"} ${formatDayOf(owner.joinedAt)}`}
               tone={isMe ? "tint" : "warm"}
             >
               {isShared(file) && (isMe || isKeeper(file, user.id)) && (

@@ -6,6 +6,7 @@ import { StripedRow } from "@/components/StripedRow";
 import { formatClock } from "@/lib/format";
 import { undoDeeds } from "@/stores/deeds";
 import { doseCredit, markDose } from "@/stores/doses";
+import { DOUBLED_CHIP } from "./DoubleDose";
 
 export function DoseRow({ file, dose }: { file: DogFile; dose: PlannedDose }): ReactElement {
   const navigation = useNavigation();
@@ -14,7 +15,7 @@ export function DoseRow({ file, dose }: { file: DogFile; dose: PlannedDose }): R
     <StripedRow
       stripe={state === "skipped" ? "outline" : "health"}
       title={medicine.name}
-      chip={{ text: formatClock(time), tone: "info" }}
+      chip={dose.isDoubled ? DOUBLED_CHIP : { text: formatClock(time), tone: "info" }}
       detail={medicine.instructions || medicine.purpose || "As your vet asked."}
       note={doseCredit(file, dose)}
       onPress={() =>

@@ -5,6 +5,7 @@ import {
   ENDS_BEFORE_START,
   endsInOrder,
   remove,
+  type DogFile,
   type Medicine,
 } from "@wagday/core";
 import { RECORD_SCHEMAS, typedRepeat } from "@wagday/core/schemas";
@@ -15,32 +16,49 @@ import { EntrySheet } from "@/components/health/EntrySheet";
 import { Share, Wrap } from "@/components/Layout";
 import { OptionalDay } from "@/components/OptionalDay";
 import { readHistory } from "@/lib/db/history";
+import { showNote } from "@/lib/notes";
 import { actNow } from "@/lib/now";
 import { useToday } from "@/stores/clock";
+import { myDeeds } from "@/stores/deeds";
 import { currentAccount } from "@/stores/records";
 import { askToRemind } from "@/stores/reminders";
 import { save } from "@/stores/saving";
 import { DoseTimes } from "./DoseTimes";
 
 const schema = RECORD_SCHEMAS.medicine
-  .omit({ createdAt: true })
+  .omit({ createdAt: true, countsFrom: true })
   .extend({ everyDays: typedRepeat })
   .refine(endsInOrder, { path: ["endsOn"], error: ENDS_BEFORE_START });
 
-async function deleteWithDoses(medicine: Medicine): Promise<boolean> {
+async function deleteWithDoses(file: DogFile, medicine: Medicine): Promise<boolean> {
   const doses = await currentAccount().db.read((sql) =>
     readHistory(sql, medicine.dogId, "dose", { subject: medicine.id }),
   );
+  if (myDeeds(file, doses).length < doses.length) {
+    showNote({
+      title: "Others have given this medicine.",
+      text: "To end it, set a last day.",
+      isTrouble: true,
+    });
+    return true;
+  }
   return save([remove("medicine", medicine), ...doses.map((dose) => remove("dose", dose))]);
 }
 
 interface Props {
-  dogId: string;
+  file: DogFile;
   medicine?: Medicine;
   onClose: () => void;
+  /** Instead of `onClose`, after a save or a delete. */
+  onChanged?: () => void;
 }
 
-export function MedicineSheet({ dogId, medicine, onClose }: Props): ReactElement {
+export function MedicineSheet({
+  file,
+  medicine,
+  onClose,
+  onChanged = onClose,
+}: Props): ReactElement {
   const today = useToday();
   const blank = {
     name: "",
@@ -60,11 +78,13 @@ export function MedicineSheet({ dogId, medicine, onClose }: Props): ReactElement
     const details = { ...values, times: [...values.times].sort() };
     if (
       !(await save(
-        medicine ? editMedicine(medicine, details, today) : [addMedicine(dogId, details, actNow())],
+        medicine
+          ? editMedicine(medicine, details, today)
+          : [addMedicine(file.dog.id, details, actNow())],
       ))
     )
       return;
-    onClose();
+    onChanged();
     await askToRemind();
   });
 
@@ -74,7 +94,8 @@ export function MedicineSheet({ dogId, medicine, onClose }: Props): ReactElement
       noun="medicine"
       isDirty={formState.isDirty}
       onSave={submit}
-      onDelete={medicine && (() => deleteWithDoses(medicine))}
+      onDelete={medicine && (() => deleteWithDoses(file, medicine))}
+      onDeleted={onChanged}
       deletes="Its doses go too. To keep them, set a last day instead."
       onClose={onClose}
     >

@@ -1,10 +1,11 @@
 import { html, type Markup, type WeightUnit } from "@wagday/core";
 import { LIGHT } from "@/constants/theme";
-import { layOutChart } from "./chart";
-import type { VetSummary } from "./vet-summary";
+import { layOutChart } from "../chart";
+import { rowsOf } from "./fit-one-page";
+import type { VetSummary } from "./summary";
 
-/** Up to this many lines, there is room for larger type. */
-const ROOMY_LINES = 11;
+/** Up to this many rows, there is room for larger type. */
+const ROOMY_ROWS = 17;
 const CHART = { width: 330, height: 120 };
 
 function chartOf(
@@ -48,7 +49,8 @@ export const vetSummaryPage = (
           margin: 12mm 14mm;
           color: ${LIGHT.text};
           font:
-            ${sections.flatMap(({ lines }) => lines).length > ROOMY_LINES ? 11 : 14}px/1.3 Helvetica,
+            ${sections.flatMap(({ lines }) => lines).reduce((rows, line) => rows + rowsOf(line), 0) > ROOMY_ROWS ? 11 : 14}px/1.3
+              Helvetica,
             Arial,
             sans-serif;
           overflow-wrap: anywhere;
@@ -83,12 +85,6 @@ export const vetSummaryPage = (
           gap: 16px;
           padding: 2px 0;
           border-top: 1px solid ${LIGHT.divider};
-        }
-        .line > * {
-          display: -webkit-box;
-          -webkit-box-orient: vertical;
-          -webkit-line-clamp: 2;
-          overflow: hidden;
         }
         .when {
           text-align: right;

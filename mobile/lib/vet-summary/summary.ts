@@ -20,11 +20,10 @@ import {
   type Measure,
   type User,
 } from "@wagday/core";
-import type { Reading } from "./chart";
-import { formatDate, formatDay } from "./format";
-import { describeCourse } from "./medicine";
-
-type Line = [what: string, when: string];
+import type { Reading } from "../chart";
+import { formatDate, formatDay } from "../format";
+import { describeCourse } from "../medicine";
+import { fitOnePage, type Line } from "./fit-one-page";
 
 /** One page of the owner's own records. The screen and the PDF both show this. */
 export interface VetSummary {
@@ -35,22 +34,8 @@ export interface VetSummary {
   footnote: string;
 }
 
-// These keep it to one page, whatever the records hold.
-const MOST = { readings: 12, spelledOut: 4, medicines: 8, vaccines: 5, notes: 5, characters: 130 };
-
-function capped(lines: Line[], most: number): Line[] {
-  const shown = lines.slice(0, most).map(([what, when]): Line => {
-    const characters = [...what.replace(/\s+/g, " ")];
-    return [
-      characters.slice(0, MOST.characters).join("") +
-        (characters.length > MOST.characters ? "…" : ""),
-      when,
-    ];
-  });
-  return lines.length > most
-    ? [...shown, [`And ${lines.length - most} more in the journal`, ""]]
-    : shown;
-}
+const MOST_READINGS = 12;
+const MOST_SPELLED_OUT = 4;
 
 function factsOf(file: DogFile, { units }: User, today: Day): string[] {
   const { dog } = file;
@@ -90,6 +75,16 @@ function medicineLines(file: DogFile, today: Day): Line[] {
   ];
 }
 
+const isOngoing = (entry: LogEntry): boolean => entry.kind === "note" && entry.record.ongoing;
+
+/** What a vet would miss most comes first, since the page may not hold everything. */
+function importanceOf(entry: LogEntry): number {
+  if (entry.kind === "scan") return Number(entry.record.result?.urgency !== "monitor");
+  return (
+    Number(isOngoing(entry)) + Number(entry.kind === "note" && entry.record.type !== "general")
+  );
+}
+
 export function summariseForVet(file: DogFile, user: User, today: Day): VetSummary {
   const on = (day: Day): string => formatDate(day, today);
   const entries = logEntries(file, user.units);
@@ -105,29 +100,24 @@ export function summariseForVet(file: DogFile, user: User, today: Day): VetSumma
       return [title, formatDay(date, "dated") + (next ? `, next ${formatDay(next, "dated")}` : "")];
     });
 
-  const isOngoing = (entry: LogEntry): boolean => entry.kind === "note" && entry.record.ongoing;
-  const recent = entries.filter(
-    (entry) =>
-      ["note", "scan"].includes(entry.kind) &&
-      !isOngoing(entry) &&
-      entry.date >= plusMonths(today, -6),
-  );
-  const notes = [
-    ...entries
-      .filter(isOngoing)
-      .map(({ title, date }): Line => [title, `Ongoing since ${on(date)}`]),
-    ...recent.map(({ title, date }): Line => [title, on(date)]),
-  ];
+  const notes = entries
+    .filter((entry) => entry.kind === "note" || entry.kind === "scan")
+    .filter((entry) => isOngoing(entry) || entry.date >= plusMonths(today, -6))
+    .sort((a, b) => importanceOf(b) - importanceOf(a))
+    .map((entry): Line => [
+      entry.title,
+      (isOngoing(entry) ? "Ongoing since " : "") + on(entry.date),
+    ]);
 
-  const sections: VetSummary["sections"] = [
-    { title: "Medicines", lines: capped(medicineLines(file, today), MOST.medicines) },
-    { title: "Vaccines", lines: capped(vaccines, MOST.vaccines) },
-    { title: "Notes and scans", lines: capped(notes, MOST.notes) },
-  ];
+  const sections = fitOnePage<VetSummary["sections"][number]>([
+    { title: "Medicines", lines: medicineLines(file, today) },
+    { title: "Vaccines", lines: vaccines },
+    { title: "Notes and scans", lines: notes },
+  ]);
   const charts = (["weight", "breaths"] as const).map((type) => {
-    const readings = measurementsOf(file.measurement, type).slice(-MOST.readings);
+    const readings = measurementsOf(file.measurement, type).slice(-MOST_READINGS);
     const spelled = readings
-      .slice(-MOST.spelledOut)
+      .slice(-MOST_SPELLED_OUT)
       .map(
         ({ value, date }) =>
           `${type === "weight" ? describeWeight(value, user.units) : value} on ${on(date)}`,
