@@ -3,6 +3,7 @@ import { messageOf, statusOf } from "../api/http";
 import type { LocalDb, Sql } from "../db/local-db";
 import { recordChanges } from "../db/outbox";
 import { noteRefusal } from "../db/snapshot";
+import { forgetOldSpares, turnIntoSpares } from "./spare-photos";
 
 /** A kept file that is to become a record's photo. */
 export interface WaitingPhoto {
@@ -45,7 +46,6 @@ export async function queuePhoto(sql: Sql, photo: WaitingPhoto): Promise<void> {
     recordId,
     url,
   ]);
-  await sql.runAsync("DELETE FROM spent_files WHERE file = ?", [file]);
 }
 
 /** True when the refused change was a photo's reference, which is then sent again from its file. */
@@ -54,14 +54,25 @@ export async function uploadAgain(sql: Sql, changeId: string): Promise<boolean> 
   return (await sql.runAsync(reset, [changeId])).changes > 0;
 }
 
+/** Call it before dropping a dog that is gone. A queued reference gets a refusal of its own. */
+export async function reportUnsentPhotos(sql: Sql, dogId: string): Promise<void> {
+  const unsent = "SELECT file FROM photos WHERE dog_id = ? AND change_id IS NULL";
+  for (const { file } of await sql.getAllAsync<{ file: string }>(unsent, [dogId])) {
+    await noteRefusal(sql, file, "A photo’s dog is no longer in your account.");
+  }
+}
+
 /** A photo is settled once its reference has left the outbox, or its record is gone. */
-export const forgetSettledPhotos = (sql: Sql): Promise<void> =>
-  sql.execAsync(`
-    DELETE FROM photos
-    WHERE (change_id IS NOT NULL AND change_id NOT IN (SELECT id FROM outbox)) OR NOT EXISTS (
+export async function forgetSettledPhotos(sql: Sql): Promise<void> {
+  await turnIntoSpares(sql, "change_id IS NOT NULL AND change_id NOT IN (SELECT id FROM outbox)");
+  // A dog's own record may be on a page that is still to come. Its photo goes when the dog does.
+  await sql.execAsync(`
+    DELETE FROM photos WHERE kind <> 'dog' AND NOT EXISTS (
       SELECT 1 FROM records
       WHERE (dog_id, kind, id) = (photos.dog_id, photos.kind, photos.record_id) AND fields IS NOT NULL
     )`);
+  await forgetOldSpares(sql);
+}
 
 async function sendPhoto({ db, upload, newId }: PhotoContext, photo: WaitingPhoto): Promise<void> {
   const { file, url, ...record } = photo;
@@ -69,10 +80,8 @@ async function sendPhoto({ db, upload, newId }: PhotoContext, photo: WaitingPhot
     const fields = { photoUri: url ?? (await upload(file)) };
     await db.write(async (sql) => {
       const id = newId();
-      const waiting = await sql.runAsync("UPDATE photos SET change_id = ? WHERE file = ?", [
-        id,
-        file,
-      ]);
+      const refer = "UPDATE photos SET url = ?, change_id = ? WHERE file = ?";
+      const waiting = await sql.runAsync(refer, [fields.photoUri, id, file]);
       // It may have been replaced while it was on its way.
       if (waiting.changes > 0) await recordChanges(sql, [{ id, op: "edit", ...record, fields }]);
     });
@@ -80,7 +89,7 @@ async function sendPhoto({ db, upload, newId }: PhotoContext, photo: WaitingPhot
     if (!NEVER_ACCEPTED.includes(statusOf(error) ?? 0)) throw error;
     await db.write(async (sql) => {
       await sql.runAsync("DELETE FROM photos WHERE file = ?", [file]);
-      await noteRefusal(sql, newId(), messageOf(error));
+      await noteRefusal(sql, file, messageOf(error));
     });
   }
 }
@@ -96,9 +105,9 @@ export async function sendNextPhoto(context: PhotoContext): Promise<boolean> {
 }
 
 export async function removeSpentFiles({ db, removeFile }: PhotoContext): Promise<void> {
-  const spent = await db.read((sql) =>
-    sql.getAllAsync<{ file: string }>("SELECT file FROM spent_files", []),
-  );
+  const unneeded = `SELECT file FROM spent_files
+    EXCEPT SELECT file FROM spare_photos EXCEPT SELECT file FROM photos`;
+  const spent = await db.read((sql) => sql.getAllAsync<{ file: string }>(unneeded, []));
   for (const { file } of spent) {
     await removeFile(file);
     await db.write((sql) => sql.runAsync("DELETE FROM spent_files WHERE file = ?", [file]));
