@@ -4,7 +4,7 @@ import manifest from "./package.json";
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["server.ts"],
+  entryPoints: { server: "server.ts", backup: "backup/backup.ts", restore: "backup/restore.ts" },
   outdir: "dist",
   bundle: true,
   platform: "node",
