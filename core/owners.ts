@@ -1,6 +1,9 @@
 import { compareText } from "./days";
 import type { DogFile, Owner } from "./records";
 
+/** A dog with its people: all that it takes to do something for it, or to say who did. */
+export type Household = Pick<DogFile, "dog" | "owner">;
+
 interface Deed {
   by: string | null;
 }

@@ -15,10 +15,11 @@ const reminderIn = ({ identifier, content }: Notifications.NotificationRequest):
 
 function permissionFrom({
   granted,
-  status,
+  canAskAgain,
 }: Notifications.NotificationPermissionsStatus): ReminderPermission {
   if (granted) return "granted";
-  return status === "undetermined" ? "unasked" : "denied";
+  // Android 13 says "denied" before it has ever asked.
+  return canAskAgain ? "unasked" : "denied";
 }
 
 async function prepare(): Promise<void> {

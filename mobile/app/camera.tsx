@@ -47,7 +47,10 @@ export function CameraScreen({
   const [usesFlash, setUsesFlash] = useState(false);
   // The owner may be coming back from Settings.
   useEffect(() => {
-    const resume = AppState.addEventListener("change", () => void checkPermission());
+    const resume = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && checkPermission(),
+    );
     return () => resume.remove();
   }, [checkPermission]);
   if (!dog) return <Gone />;

@@ -25,8 +25,9 @@ import { FormText } from "@/components/FormFields";
 import { Gone } from "@/components/Gone";
 import { Row, Share } from "@/components/Layout";
 import { LeaveGuard } from "@/components/LeaveGuard";
-import { UnitQuestion } from "@/components/measure/UnitQuestion";
+import { unitQuestion } from "@/components/measure/unit-question";
 import { Screen, TitleBar } from "@/components/Screen";
+import { Sheet } from "@/components/Sheet";
 import { useDog } from "@/hooks/useDog";
 import { useUnlocked } from "@/hooks/useUnlocked";
 import { dogForm, type DogFormValues } from "@/lib/forms/dog-form";
@@ -118,11 +119,14 @@ export function DogFormScreen({ route }: StaticScreenProps<{ dogId?: string }>):
       {file && <DeleteDogButton file={file} onDeleted={openToday} />}
       {(formState.isDirty || photo !== undefined) && <LeaveGuard />}
       {doubted && before && (
-        <UnitQuestion
-          typed={form.getValues("weight")}
-          lastKg={before.weightKg}
-          onAnswer={(weightKg) => setDetails({ ...doubted, weightKg })}
-          onClose={() => setDoubted(null)}
+        <Sheet
+          {...unitQuestion({
+            units,
+            typed: form.getValues("weight"),
+            lastKg: before.weightKg,
+            onAnswer: (weightKg) => setDetails({ ...doubted, weightKg }),
+            onClose: () => setDoubted(null),
+          })}
         />
       )}
       {preview && (

@@ -1,8 +1,8 @@
-import { useState, type ComponentProps, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Button } from "./Button";
-import { Sheet } from "./Sheet";
+import { Sheet, type SheetProps } from "./Sheet";
 
-interface Props extends Omit<ComponentProps<typeof Sheet>, "actions"> {
+interface Props extends Omit<SheetProps, "actions"> {
   confirmLabel: string;
   onConfirm: () => unknown;
 }

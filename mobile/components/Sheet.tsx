@@ -11,7 +11,7 @@ import { Notice } from "./Notice";
 import { SheetFrame } from "./SheetFrame";
 import { Heading, Text } from "./Text";
 
-interface Props {
+export interface SheetProps {
   picture?: IconName | ReactElement;
   /** As a list, every second part is green. */
   title: string | string[];
@@ -33,7 +33,7 @@ export function Sheet({
   closeLabel = "Cancel",
   guarded,
   onClose,
-}: Props): ReactElement {
+}: SheetProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.margin;
   const failedSaves = useFailedSaves();
   const [failedBefore] = useState(failedSaves);

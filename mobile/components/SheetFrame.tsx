@@ -1,19 +1,12 @@
 import BottomSheet, { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { BlurView } from "expo-blur";
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { Keyboard, Modal, Pressable, StyleSheet, View, type ViewProps } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DARK_SHEET, LIGHT, RADIUS } from "@/constants/theme";
 import { ThemeContext, useTheme } from "@/hooks/useTheme";
+import { useTurnToShow } from "@/hooks/useTurnToShow";
 import { InputContext } from "./TextField";
 
 interface Props {
@@ -26,9 +19,6 @@ interface Props {
   tall?: boolean;
   children: ReactNode;
 }
-
-/** Lets a sheet tell the one beneath it to keep out of a screen reader's way. */
-const CoverContext = createContext((_isCovered: boolean): void => {});
 
 const FULL_HEIGHT = ["100%"];
 
@@ -52,12 +42,7 @@ export function SheetFrame({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const [isCovered, setCovered] = useState(false);
-  const cover = useContext(CoverContext);
-  useEffect(() => {
-    cover(true);
-    return () => cover(false);
-  }, [cover]);
+  const isShown = useTurnToShow();
   const dismiss = (): void => (guarded ? Keyboard.dismiss() : sheet.current?.close());
   return (
     <Modal
@@ -65,7 +50,7 @@ export function SheetFrame({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      visible={isShown}
       onRequestClose={dismiss}
     >
       <GestureHandlerRootView style={styles.root}>
@@ -94,7 +79,7 @@ export function SheetFrame({
               onChange={onSettled}
               onClose={onClose}
             >
-              <CoverContext value={setCovered}>{children}</CoverContext>
+              {children}
             </BottomSheet>
           </InputContext>
         </ThemeContext>

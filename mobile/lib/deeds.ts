@@ -1,4 +1,4 @@
-import { compareText, momentAt, nameOfDoer, type Day, type DogFile } from "@wagday/core";
+import { compareText, momentAt, nameOfDoer, type Day, type Household } from "@wagday/core";
 import { formatClock } from "./format";
 
 export interface Deed {
@@ -13,7 +13,7 @@ export interface Deed {
 export function describeDeeds(
   verb: string,
   deeds: Deed[],
-  file: DogFile,
+  file: Household,
   userId: string,
   timeZone: string,
 ): string {

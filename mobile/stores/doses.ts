@@ -1,4 +1,4 @@
-import { capitalise, logDose, type DogFile, type PlannedDose } from "@wagday/core";
+import { capitalise, logDose, type Household, type PlannedDose } from "@wagday/core";
 import { formatClock } from "@/lib/format";
 import { actNow } from "@/lib/now";
 import { creditLine, saveDeed } from "./deeds";
@@ -9,5 +9,5 @@ export const markDose = (dose: PlannedDose, status: "given" | "skipped"): Promis
     text: `The ${formatClock(dose.time)} dose is on record.`,
   });
 
-export const doseCredit = (file: DogFile, { state, records }: PlannedDose): string =>
+export const doseCredit = (file: Household, { state, records }: PlannedDose): string =>
   creditLine(capitalise(state), records, file);

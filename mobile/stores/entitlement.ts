@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { isLocked, type Entitlement } from "@wagday/core";
+import isEqual from "fast-deep-equal";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { fetchEntitlement, verifyReceipt } from "@/lib/api/account";
@@ -35,7 +36,7 @@ function hearEntitlement(entitlement: Entitlement): void {
     isClockAhead: entitlement.status !== "expired" && isLocked(entitlement, Date.now()),
     pendingSince: entitlement.status === "active" ? null : held.pendingSince,
   };
-  if (JSON.stringify(heard) !== JSON.stringify(held)) useEntitlement.setState(heard);
+  if (!isEqual(heard, held)) useEntitlement.setState(heard);
 }
 
 /** Call before asking. An answer that a purchase has overtaken must not lock the app again. */

@@ -1,4 +1,5 @@
 import type { User } from "@wagday/core";
+import isEqual from "fast-deep-equal";
 import { create } from "zustand";
 import type { Connection } from "@/lib/api/http";
 import type { LocalDb } from "@/lib/db/local-db";
@@ -39,10 +40,25 @@ export function currentAccount(): Account {
 
 export const isCurrent = (account: Account): boolean => useRecords.getState().account === account;
 
+/** `next`, made of `held`'s parts wherever they are equal, so that what shows them doesn't redraw. */
+function keepingUnchanged<T extends object>(held: T | undefined, next: T): T {
+  const kept = { ...next };
+  for (const key in next) {
+    if (held && isEqual(held[key], next[key])) kept[key] = held[key];
+  }
+  return kept;
+}
+
 export async function reloadRecords(account: Account): Promise<void> {
   const snapshot = await account.db.read((sql) => readSnapshot(sql, useClock.getState().day));
-  if (isCurrent(account))
-    useRecords.setState(({ revision }) => ({ ...snapshot, revision: revision + 1 }));
+  if (!isCurrent(account)) return;
+  useRecords.setState((held) => {
+    const files = snapshot.files.map((file, index) => keepingUnchanged(held.files[index], file));
+    return {
+      ...keepingUnchanged<Snapshot>(held, { ...snapshot, files }),
+      revision: held.revision + 1,
+    };
+  });
 }
 
 export const useUser = (): User => useRecords((records) => records.user);

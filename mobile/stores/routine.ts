@@ -14,6 +14,7 @@ import {
   valueFlag,
   type Day,
   type DogFile,
+  type Household,
   type Measure,
   type Measurement,
   type PlannedTask,
@@ -47,7 +48,7 @@ function valueNote(type: Measure, value: number): ShortNote {
 
 /** A value replaces the owner's own plain tick of that day. */
 export function tick(
-  file: DogFile,
+  file: Household,
   task: PlannedTask,
   day: Day,
   value: number | null = null,
@@ -82,10 +83,10 @@ export function logValue(
   );
 }
 
-export const toggleTick = (file: DogFile, task: PlannedTask, day: Day): Promise<unknown> =>
+export const toggleTick = (file: Household, task: PlannedTask, day: Day): Promise<unknown> =>
   task.state === "done" ? undoDeeds(file, ["completion"], task.completions) : tick(file, task, day);
 
-export const taskCredit = (file: DogFile, task: PlannedTask): string =>
+export const taskCredit = (file: Household, task: PlannedTask): string =>
   creditLine(VERBS[categoryOf(task)], task.completions, file);
 
 export async function hideTask(file: DogFile, task: PlannedTask, today: Day): Promise<boolean> {

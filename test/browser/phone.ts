@@ -22,7 +22,8 @@ export class Phone {
   find = (role, name) => this.page.getByRole(role, { name, exact: true }).last();
   button = (name) => this.find("button", name);
   box = (name) => this.find("checkbox", name);
-  field = (label) => this.page.getByLabel(label, { exact: true }).last();
+  field = (label) =>
+    this.page.getByLabel(label, { exact: true }).and(this.page.locator("input, textarea")).last();
   text = (words) => this.page.getByText(words).filter({ visible: true });
   tap = (name) => this.button(name).click();
   choose = (name) => this.find("radio", name).click();

@@ -12,7 +12,11 @@ const fresh = () => ({
   answer: "granted",
 });
 const state = fresh();
-const permission = () => ({ status: state.status, granted: state.status === "granted" });
+const permission = () => ({
+  status: Platform.OS === "android" ? state.status.replace("undetermined", "denied") : state.status,
+  granted: state.status === "granted",
+  canAskAgain: state.status !== "denied",
+});
 
 export const system = {
   state,

@@ -1,6 +1,7 @@
 import type { CareEntry, Day } from "@wagday/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { memoByValue } from "@/components/memo-by-value";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { TARGET } from "@/constants/theme";
@@ -18,7 +19,13 @@ interface Props {
 }
 
 /** A due item's dot is hollow, and a later repeat's is faint. */
-export function DayCell({ day, entries, isToday, isSelected, onSelect }: Props): ReactElement {
+export const DayCell = memoByValue(function DayCell({
+  day,
+  entries,
+  isToday,
+  isSelected,
+  onSelect,
+}: Props): ReactElement {
   const theme = useTheme();
   const dotColor = isSelected ? theme.onAction : theme.accent;
   const hollow = { borderWidth: 1.5, borderColor: isSelected ? theme.onAction : theme.outline };
@@ -60,7 +67,7 @@ export function DayCell({ day, entries, isToday, isSelected, onSelect }: Props):
       )}
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

@@ -44,6 +44,7 @@ export function BreedPicker({ onChoose, onClose }: Props): ReactElement {
         renderItem={({ item }: { item: Breed }) => (
           <ListRow title={item.name} onPress={() => onChoose({ id: item.id })} />
         )}
+        keyExtractor={(_: Breed, index: number) => String(index)}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={text ? null : notSure}
         ListFooterComponent={text ? ownWords : null}

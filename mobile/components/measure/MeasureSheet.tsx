@@ -20,7 +20,7 @@ import { useUser } from "@/stores/records";
 import { logValue } from "@/stores/routine";
 import { BreathNote } from "./BreathNote";
 import { ShapeScale } from "./ShapeScale";
-import { UnitQuestion } from "./UnitQuestion";
+import { unitQuestion } from "./unit-question";
 
 interface Props {
   file: DogFile;
@@ -68,6 +68,16 @@ export function MeasureSheet({ file, type, day, entry, onClose }: Props): ReactE
       noun="entry"
       isDirty={text !== shown}
       onSave={submit}
+      question={
+        step === "asking" &&
+        unitQuestion({
+          units,
+          typed: text,
+          lastKg,
+          onAnswer: store,
+          onClose: () => setStep("tried"),
+        })
+      }
       onDelete={entry && (() => correctMeasurement(entry, null))}
       onClose={onClose}
     >
@@ -82,14 +92,6 @@ export function MeasureSheet({ file, type, day, entry, onClose }: Props): ReactE
       {type === "shape" && <FieldMessage error={error} />}
       {!day && (
         <DateTimeField mode="date" label="Date" value={date} error={dateError} onChange={setDate} />
-      )}
-      {step === "asking" && (
-        <UnitQuestion
-          typed={text}
-          lastKg={lastKg}
-          onAnswer={store}
-          onClose={() => setStep("tried")}
-        />
       )}
     </EntrySheet>
   );

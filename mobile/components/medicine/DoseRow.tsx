@@ -1,14 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import type { DogFile, PlannedDose } from "@wagday/core";
+import type { Household, PlannedDose } from "@wagday/core";
 import type { ReactElement } from "react";
 import { CheckBox } from "@/components/CheckBox";
+import { memoByValue } from "@/components/memo-by-value";
 import { StripedRow } from "@/components/StripedRow";
 import { formatClock } from "@/lib/format";
 import { undoDeeds } from "@/stores/deeds";
 import { doseCredit, markDose } from "@/stores/doses";
 import { DOUBLED_CHIP } from "./DoubleDose";
 
-export function DoseRow({ file, dose }: { file: DogFile; dose: PlannedDose }): ReactElement {
+export const DoseRow = memoByValue(function DoseRow({
+  file,
+  dose,
+}: {
+  file: Household;
+  dose: PlannedDose;
+}): ReactElement {
   const navigation = useNavigation();
   const { medicine, date, time, state, records } = dose;
   return (
@@ -31,4 +38,4 @@ export function DoseRow({ file, dose }: { file: DogFile; dose: PlannedDose }): R
       />
     </StripedRow>
   );
-}
+});

@@ -1,29 +1,17 @@
-import {
-  careCalendar,
-  daysBetween,
-  dosesOn,
-  isShared,
-  planDay,
-  slotOf,
-  SLOTS,
-  type Day,
-  type DogFile,
-} from "@wagday/core";
+import { daysBetween, isShared, planDay, SLOTS, type Day, type DogFile } from "@wagday/core";
 import { useState, type ReactElement } from "react";
 import { TrialNote } from "@/components/billing/TrialNote";
 import { Button } from "@/components/Button";
-import { CareRow } from "@/components/care/CareRow";
 import { RemindersOff } from "@/components/care/RemindersOff";
-import { DoseRow } from "@/components/medicine/DoseRow";
 import { OwnTaskSheet } from "@/components/task/OwnTaskSheet";
 import { useUnlocked } from "@/hooks/useUnlocked";
 import { useToday } from "@/stores/clock";
+import { dayEntries, tally } from "./day-entries";
 import { DayHeading } from "./DayHeading";
 import { DogNews } from "./DogNews";
 import { RestingTasks } from "./RestingTasks";
-import { SlotCard, tally, type DayEntry } from "./SlotCard";
+import { SlotCard } from "./SlotCard";
 import { SyncStatus } from "./SyncStatus";
-import { TaskRow } from "./TaskRow";
 
 interface Props {
   file: DogFile;
@@ -37,34 +25,7 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
   const [isAdding, setAdding] = useState(false);
 
   const tasks = planDay(file, day);
-  const entries = tasks.flatMap((task): DayEntry[] =>
-    task.state === "hidden" || task.state === "upcoming"
-      ? []
-      : [
-          {
-            slot: task.record.slot,
-            state: task.state,
-            row: <TaskRow key={task.id} file={file} task={task} day={day} />,
-          },
-        ],
-  );
-  for (const dose of dosesOn(file, day)) {
-    const row = <DoseRow key={dose.medicine.id + dose.time} file={file} dose={dose} />;
-    entries.push({
-      slot: slotOf(dose.time),
-      state: dose.state === "given" ? "done" : dose.state,
-      row,
-    });
-  }
-  for (const entry of careCalendar(file, today)(day)) {
-    if (entry.state !== "done" && day !== today) continue;
-    const row = <CareRow key={entry.item.id} file={file} entry={entry} />;
-    entries.push({
-      slot: slotOf(entry.item.time),
-      state: entry.state === "done" ? "done" : "open",
-      row,
-    });
-  }
+  const entries = dayEntries(file, tasks, day, today);
 
   return (
     <>
@@ -84,7 +45,10 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
       ))}
       {day === today ? (
         <>
-          <RestingTasks tasks={tasks} today={today} />
+          <RestingTasks
+            tasks={tasks.filter(({ state }) => state === "hidden" || state === "upcoming")}
+            today={today}
+          />
           <Button
             label="Add your own task"
             icon="plus"

@@ -3,10 +3,17 @@ import { capitalise, compareText, countOf, type Day, type PlannedTask } from "@w
 import { useState, type ReactElement } from "react";
 import { Card, CardAction } from "@/components/Card";
 import { Divided, ListRow } from "@/components/ListRow";
+import { memoByValue } from "@/components/memo-by-value";
 import { formatRelative } from "@/lib/format";
 
 /** The tasks that are not on today's list: those between repeats, and those the owner hid. */
-export function RestingTasks({ tasks, today }: { tasks: PlannedTask[]; today: Day }): ReactElement {
+export const RestingTasks = memoByValue(function RestingTasks({
+  tasks,
+  today,
+}: {
+  tasks: PlannedTask[];
+  today: Day;
+}): ReactElement {
   const navigation = useNavigation();
   const [showsHidden, setShowsHidden] = useState(false);
   const hidden = tasks.filter(({ state }) => state === "hidden");
@@ -45,4 +52,4 @@ export function RestingTasks({ tasks, today }: { tasks: PlannedTask[]; today: Da
       )}
     </>
   );
-}
+});

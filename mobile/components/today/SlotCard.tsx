@@ -3,26 +3,13 @@ import type { ReactElement } from "react";
 import { Card, CardAction } from "@/components/Card";
 import type { IconName } from "@/components/Icon";
 import { toggleFold, usePreferences } from "@/stores/preferences";
+import { tally, type DayEntry } from "./day-entries";
 
 export const SLOT_ICONS: Record<Slot, IconName> = {
   morning: "weather-sunset-up",
   midday: "white-balance-sunny",
   evening: "weather-night",
 };
-
-/** One line of the day. */
-export interface DayEntry {
-  slot: Slot;
-  state: "open" | "done" | "skipped";
-  row: ReactElement;
-}
-
-export function tally(entries: DayEntry[]): { done: number; total: number } {
-  return {
-    done: entries.filter(({ state }) => state === "done").length,
-    total: entries.filter(({ state }) => state !== "skipped").length,
-  };
-}
 
 export function SlotCard({ slot, entries }: { slot: Slot; entries: DayEntry[] }): ReactElement {
   const isFolded = usePreferences(({ foldedSlots }) => foldedSlots.includes(slot));

@@ -5,24 +5,25 @@ import {
   describeValue,
   valueFlag,
   type Day,
-  type DogFile,
+  type Household,
   type PlannedTask,
   type WeightUnit,
 } from "@wagday/core";
 import type { ReactElement } from "react";
 import { CheckBox } from "@/components/CheckBox";
+import { memoByValue } from "@/components/memo-by-value";
 import { StripedRow } from "@/components/StripedRow";
 import { stripeOf } from "@/components/task/stripes";
 import { useRecords } from "@/stores/records";
 import { taskCredit, toggleTick } from "@/stores/routine";
 
 interface Props {
-  file: DogFile;
+  file: Household;
   task: PlannedTask;
   day: Day;
 }
 
-function noteFor(file: DogFile, task: PlannedTask, units: WeightUnit): string | undefined {
+function noteFor(file: Household, task: PlannedTask, units: WeightUnit): string | undefined {
   if (task.state !== "done")
     return task.everyDays > 1
       ? capitalise(describeRepeat(task.everyDays))
@@ -36,7 +37,7 @@ function noteFor(file: DogFile, task: PlannedTask, units: WeightUnit): string | 
   return `${taskCredit(file, task)} · ${logged}`;
 }
 
-export function TaskRow({ file, task, day }: Props): ReactElement {
+export const TaskRow = memoByValue(function TaskRow({ file, task, day }: Props): ReactElement {
   const navigation = useNavigation();
   const units = useRecords(({ user }) => user.units);
   const isSkipped = task.state === "skipped";
@@ -56,4 +57,4 @@ export function TaskRow({ file, task, day }: Props): ReactElement {
       />
     </StripedRow>
   );
-}
+});
