@@ -56,9 +56,6 @@ export async function buildApp(ports: Ports, options: HttpOptions = {}): Promise
     sendProblem(new Problem(404, "There is nothing at this address."), request, reply),
   );
 
-  await api.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   await api.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {
@@ -67,7 +64,13 @@ export async function buildApp(ports: Ports, options: HttpOptions = {}): Promise
     },
   });
 
-  api.register(async (open: Api) => OPEN_ROUTES.forEach((routes) => routes(open, ports)));
+  api.register(async (open: Api) => {
+    // Only these can be opened in a browser: the rest need a bearer token.
+    await open.register(helmet, {
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    });
+    OPEN_ROUTES.forEach((routes) => routes(open, ports));
+  });
   api.register(async (signedIn: Api) => {
     signedIn.decorateRequest("caller");
     signedIn.addHook("onRequest", async (request) => {

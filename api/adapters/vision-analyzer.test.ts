@@ -19,7 +19,7 @@ async function model(answer, options = {}) {
   const analyzer = visionAnalyzer({ url: server.url, model: "tiny", concurrency: 2, ...options });
   return {
     calls: server.calls,
-    scan: () => examinePhoto(analyzer, "ears", jpeg).catch((problem) => problem),
+    scan: () => examinePhoto(analyzer, "ears", { jpeg }).catch((problem) => problem),
     look: (signal) => analyzer.look("ears", jpeg, signal).catch(({ status }) => status),
   };
 }

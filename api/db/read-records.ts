@@ -1,25 +1,14 @@
 import type { DogPage } from "@wagday/core";
-import { and, eq, getTableColumns, gt, sql, type SQL } from "drizzle-orm";
-import { unionAll, type PgColumn } from "drizzle-orm/pg-core";
+import { and, eq, gt, sql, type SQL } from "drizzle-orm";
+import { unionAll } from "drizzle-orm/pg-core";
 import { oncePer, type Queries } from "./connection";
 import { RECORD_TABLES, type RecordTable } from "./record-tables";
+import { rowAsJson } from "./row-as-json";
 import { deletedRecords, recordColumns } from "./schema";
 
 export const PAGE_SIZE = 1000;
 
 export type VersionedRecord = DogPage["records"][number] & { version: number };
-
-const asJsonValue = (column: PgColumn): SQL =>
-  column.getSQLType() === "timestamptz"
-    ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : sql`${column}`;
-
-function fieldsOf(table: RecordTable): SQL {
-  const pairs = Object.entries(getTableColumns(table))
-    .filter(([name]) => !(name in recordColumns))
-    .map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${asJsonValue(column)}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
 
 const recordsPastCursor = oncePer((db: Queries) => {
   const pageOf = (table: RecordTable, kind: SQL, fields: SQL) =>
@@ -41,7 +30,7 @@ const recordsPastCursor = oncePer((db: Queries) => {
       .orderBy(table.version)
       .limit(PAGE_SIZE);
   const [first, ...others] = Object.entries(RECORD_TABLES).map(([kind, table]) =>
-    pageOf(table, sql.raw(`'${kind}'`), fieldsOf(table)),
+    pageOf(table, sql.raw(`'${kind}'`), rowAsJson(table, Object.keys(recordColumns))),
   );
   const markers = pageOf(deletedRecords, sql`${deletedRecords.kind}`, sql`'{}'::json`);
   return unionAll(markers, first!, ...others)

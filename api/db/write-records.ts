@@ -1,7 +1,7 @@
 import type { Kind } from "@wagday/core";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, notExists, sql, type SQL } from "drizzle-orm";
 import { oncePer, type Queries } from "./connection";
-import { RECORD_TABLES } from "./record-tables";
+import { RECORD_TABLES, type RecordTable } from "./record-tables";
 import { appliedChanges, deletedRecords, dogs, owners } from "./schema";
 
 export interface RecordKey {
@@ -16,15 +16,14 @@ export interface Turn {
   ownerId: string;
 }
 
+interface PreparedInsert {
+  execute(row: Record<string, unknown>): Promise<{ rowCount: number | null }>;
+}
+
 const { placeholder } = sql;
 
-const statements = oncePer((db: Queries) => ({
-  markApplied: db
-    .insert(appliedChanges)
-    .values({ userId: placeholder("userId"), id: placeholder("id") })
-    .onConflictDoNothing()
-    .prepare("mark_applied"),
-  takeTurn: db
+const nextNumber = (db: Queries, onlyIf?: SQL) =>
+  db
     .update(dogs)
     .set({ counter: sql`${dogs.counter} + 1` })
     .from(owners)
@@ -33,21 +32,54 @@ const statements = oncePer((db: Queries) => ({
         eq(dogs.id, placeholder("dogId")),
         eq(owners.dogId, dogs.id),
         eq(owners.userId, placeholder("userId")),
+        onlyIf,
       ),
     )
-    .returning({ version: dogs.counter, ownerId: owners.id })
-    .prepare("take_turn"),
-  findMarker: db
-    .select({ id: deletedRecords.id })
+    .returning({ version: dogs.counter, ownerId: owners.id });
+
+function prepareBeginChange(db: Queries) {
+  const mark = db
+    .insert(appliedChanges)
+    .values({ userId: placeholder("userId"), id: placeholder("id") });
+  const fresh = db
+    .$with("fresh")
+    .as(mark.onConflictDoNothing().returning({ id: appliedChanges.id }));
+  const turn = db.$with("turn").as(nextNumber(db, sql`exists (select from fresh)`));
+  return db
+    .with(fresh, turn)
+    .select()
+    .from(fresh)
+    .leftJoin(turn, sql`true`)
+    .prepare("begin_change");
+}
+
+function prepareInsert(db: Queries, kind: string, table: RecordTable): PreparedInsert {
+  const values = Object.entries(getTableColumns(table)).map(([name, column]) =>
+    sql.param(placeholder(name), column),
+  );
+  const marker = db
+    .select()
     .from(deletedRecords)
     .where(
       and(
         eq(deletedRecords.dogId, placeholder("dogId")),
-        eq(deletedRecords.kind, placeholder("kind")),
+        eq(deletedRecords.kind, kind),
         eq(deletedRecords.id, placeholder("id")),
       ),
-    )
-    .prepare("find_marker"),
+    );
+  return db
+    .insert(table)
+    .select(sql`select ${sql.join(values, sql`, `)} where ${notExists(marker)}`)
+    .onConflictDoNothing()
+    .prepare(`insert_${kind}`);
+}
+
+const statements = oncePer((db: Queries) => ({
+  takeTurn: nextNumber(db).prepare("take_turn"),
+  beginChange: prepareBeginChange(db),
+  inserts: new Map(
+    Object.entries(RECORD_TABLES).map(([kind, table]) => [kind, prepareInsert(db, kind, table)]),
+  ),
 }));
 
 function matching({ kind, dogId, id }: RecordKey): SQL | undefined {
@@ -55,9 +87,14 @@ function matching({ kind, dogId, id }: RecordKey): SQL | undefined {
   return and(eq(table.dogId, dogId), eq(table.id, id));
 }
 
-/** False when this change has been applied before. */
-export async function markApplied(tx: Queries, userId: string, id: string): Promise<boolean> {
-  return (await statements(tx).markApplied.execute({ userId, id })).rowCount === 1;
+/** Records the change's id and takes the dog's turn in one round trip. Gives nothing for a repeat. */
+export async function beginChange(
+  tx: Queries,
+  userId: string,
+  id: string,
+  dogId: string | null,
+): Promise<{ turn: Turn | null } | undefined> {
+  return (await statements(tx).beginChange.execute({ userId, id, dogId }))[0];
 }
 
 /**
@@ -72,11 +109,7 @@ export async function takeTurn(
   return (await statements(tx).takeTurn.execute({ dogId, userId }))[0];
 }
 
-export async function wasDeleted(tx: Queries, key: RecordKey): Promise<boolean> {
-  return (await statements(tx).findMarker.execute({ ...key })).length > 0;
-}
-
-/** False when a record with this id exists. */
+/** False when a record with this id exists, or once did. */
 export async function insertRecord(
   tx: Queries,
   { kind, dogId, id }: RecordKey,
@@ -84,7 +117,7 @@ export async function insertRecord(
   fields: object,
 ): Promise<boolean> {
   const row = { ...fields, dogId, id, version };
-  return (await tx.insert(RECORD_TABLES[kind]).values(row).onConflictDoNothing()).rowCount === 1;
+  return (await statements(tx).inserts.get(kind)!.execute(row)).rowCount === 1;
 }
 
 /** False when there is no such record. */

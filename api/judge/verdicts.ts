@@ -1,7 +1,7 @@
 import { SCAN_AREAS } from "@wagday/core";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { toCleanJpeg } from "../services/images";
+import { cleanPhoto } from "../services/images";
 import type { Analyzer } from "../services/ports";
 import { examinePhoto } from "../services/scans/analyze";
 import { LABELS, type Label, type LabelledPhoto } from "./labelled-photos";
@@ -18,8 +18,8 @@ export async function judgePhoto(
   photo: LabelledPhoto,
 ): Promise<Verdict> {
   try {
-    const jpeg = await toCleanJpeg(await readFile(join(folder, photo.path)));
-    const { urgency } = await examinePhoto(analyzer, photo.area, jpeg);
+    const cleaned = await cleanPhoto(await readFile(join(folder, photo.path)));
+    const { urgency } = await examinePhoto(analyzer, photo.area, cleaned);
     return { ...photo, answer: urgency ?? "retake" };
   } catch (error) {
     const { cause, message } = error as Error;

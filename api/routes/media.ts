@@ -53,7 +53,7 @@ export function mediaRoutes(api: Api, ports: Ports): void {
       },
     },
     async (request, reply) => {
-      const jpeg = await readPhoto(ports, request.caller, request.params.id);
+      const { jpeg } = await readPhoto(ports, request.caller, request.params.id);
       return reply
         .type("image/jpeg")
         .headers({ "cache-control": "private, max-age=31536000", vary: "Authorization, Origin" })

@@ -9,6 +9,10 @@ export function syncRoutes(api: Api, ports: Ports): void {
   api.post(
     "/sync",
     {
+      // Open apps poll this every few seconds, so only its failures are logged.
+      logLevel: "warn",
+      // The reply is built from typed columns, and checking it again would cost more than reading it.
+      serializerCompiler: () => JSON.stringify,
       bodyLimit: LIMITS.syncBytes,
       preHandler: freshEntitlement(ports),
       schema: {

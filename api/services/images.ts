@@ -1,5 +1,5 @@
 import { LIMITS } from "@wagday/core";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { Problem } from "./problem";
 
 const MOST_PIXELS = 50_000_000;
@@ -26,25 +26,37 @@ function whyUnreadable(upload: Buffer, { message }: Error): Problem {
     : new Problem(422, "That photo is damaged or was cut short. Send it again.");
 }
 
-/** Decoding it whole proves that it is a photo, and encoding it anew drops all its metadata. */
-export async function toCleanJpeg(upload: Buffer): Promise<Buffer> {
-  try {
-    return await sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true })
-      .resize(LIMITS.photoPixels, LIMITS.photoPixels, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "white" })
-      .jpeg({ quality: 85 })
-      .toBuffer();
-  } catch (error) {
-    throw whyUnreadable(upload, error as Error);
-  }
+export interface CleanPhoto {
+  jpeg: Buffer;
+  isDarkOrBlank: boolean;
 }
 
 /** Goes by the highlights, not the average: a black coat in daylight is dark, but it shines. */
-export async function isDarkOrBlank(jpeg: Buffer): Promise<boolean> {
-  const small = sharp(jpeg).resize(160, 160, { fit: "inside" });
-  const greys = (await small.greyscale().raw().toBuffer()).sort();
+async function looksDarkOrBlank(image: Sharp): Promise<boolean> {
+  const greys = (
+    await image.resize(160, 160, { fit: "inside" }).greyscale().raw().toBuffer()
+  ).sort();
   const highlight = greys[Math.floor(greys.length * 0.999)]!;
   return highlight < DIMMEST_HIGHLIGHT || greys.at(-1)! - greys[0]! < LEAST_CONTRAST;
+}
+
+/** Decoding it whole proves that it is a photo, and encoding it anew drops all its metadata. */
+export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
+  try {
+    const image = sharp(upload, { limitInputPixels: MOST_PIXELS, autoOrient: true }).flatten({
+      background: "white",
+    });
+    const fitted = image
+      .clone()
+      .resize(LIMITS.photoPixels, LIMITS.photoPixels, { fit: "inside", withoutEnlargement: true });
+    const [jpeg, isDarkOrBlank] = await Promise.all([
+      fitted.jpeg({ optimiseCoding: false }).toBuffer(),
+      looksDarkOrBlank(image),
+    ]);
+    return { jpeg, isDarkOrBlank };
+  } catch (error) {
+    throw whyUnreadable(upload, error as Error);
+  }
 }
 
 export const toThumbnail = (jpeg: Buffer): Promise<Buffer> =>

@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import type { Queries } from "../db/connection";
 import { photos } from "../db/schema";
 import type { RecordKey } from "../db/write-records";
-import { toCleanJpeg } from "./images";
+import { cleanPhoto, type CleanPhoto } from "./images";
 import type { Ports } from "./ports";
 import { Problem, unavailable } from "./problem";
 import { spendOn } from "./rate-limits";
@@ -26,22 +26,25 @@ export function photoIdIn(url: string): string {
 export async function storePhoto(ports: Ports, caller: Caller, upload: Buffer): Promise<string> {
   const id = randomUUID();
   await spendOn(ports.db, "uploads", caller.user.id, async () => {
-    const jpeg = await toCleanJpeg(upload);
+    const { jpeg, isDarkOrBlank } = await cleanPhoto(upload);
     // The row comes first: a crash then leaves a row to sweep, never a file that nothing lists.
     await ports.db
       .insert(photos)
-      .values({ id, uploaderId: caller.user.id, uploadedAt: instantNow() });
+      .values({ id, isDarkOrBlank, uploaderId: caller.user.id, uploadedAt: instantNow() });
     await ports.photoFolder.write(id, jpeg).catch(folderDown);
   });
   return `${ports.publicUrl}/media/${id}`;
 }
 
-export async function readPhoto(ports: Ports, caller: Caller, id: string): Promise<Buffer> {
+export async function readPhoto(ports: Ports, caller: Caller, id: string): Promise<CleanPhoto> {
   const [photo] = await ports.db.select().from(photos).where(eq(photos.id, id));
   if (!photo || !(photo.uploaderId === caller.user.id || ownsDog(caller, photo.dogId))) {
     throw noSuchPhoto();
   }
-  return ports.photoFolder.read(id).catch(folderDown);
+  return {
+    isDarkOrBlank: photo.isDarkOrBlank,
+    jpeg: await ports.photoFolder.read(id).catch(folderDown),
+  };
 }
 
 /** Makes `url` the record's one photo, or leaves it with none, and lets go of any other. */

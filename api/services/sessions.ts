@@ -1,6 +1,7 @@
 import type { Entitlement, User } from "@wagday/core";
 import { eq, sql } from "drizzle-orm";
 import { oncePer, type Queries } from "../db/connection";
+import { rowAsJson } from "../db/row-as-json";
 import { dogs, owners, serverState, sessions, subscriptions, users } from "../db/schema";
 import { entitlementOf, type Standing } from "./billing/entitlement";
 import { Problem } from "./problem";
@@ -19,7 +20,7 @@ export interface Caller {
 const callerQuery = oncePer((db: Queries) =>
   db
     .select({
-      user: users,
+      user: rowAsJson(users),
       dogs: sql<Caller["dogs"]>`(
         select coalesce(json_agg(${dogs} order by ${owners.joinedAt}), '[]')
         from ${owners} join ${dogs} on ${dogs.id} = ${owners.dogId}
@@ -41,9 +42,18 @@ const callerQuery = oncePer((db: Queries) =>
 export async function loadCaller(db: Queries, tokenHash: string): Promise<Caller> {
   const [found] = await callerQuery(db).execute({ tokenHash });
   if (!found) throw new Problem(401, "Sign in to continue.");
-  const { user } = found;
-  if (!user) throw new Problem(410, "This account has been deleted.", { code: "account-deleted" });
-  return { ...found, tokenHash, user, entitlement: entitlementOf(user, found.subscriptions) };
+  if (!found.user.id)
+    throw new Problem(410, "This account has been deleted.", { code: "account-deleted" });
+  const { trialEndsAt: _, ...user } = found.user;
+  const { subscriptions, dogs, epoch } = found;
+  return {
+    tokenHash,
+    user,
+    subscriptions,
+    dogs,
+    epoch,
+    entitlement: entitlementOf(found.user, subscriptions),
+  };
 }
 
 export const authenticate = (db: Queries, authorization = ""): Promise<Caller> =>

@@ -36,17 +36,6 @@ export interface DevApi {
   close(): Promise<void>;
 }
 
-function serveWebBuild(api: Api, root: string): void {
-  api.register(async (web) => {
-    // The API's policy forbids the WebAssembly and blobs that the app needs in a browser.
-    web.addHook(
-      "onSend",
-      async (_, reply) => void reply.raw.removeHeader("content-security-policy"),
-    );
-    await web.register(serveFiles, { root });
-  });
-}
-
 /** The real API, with stand-ins handed in and the dev routes beside its own. */
 export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
   const inbox = await openInbox(options.onMail);
@@ -70,7 +59,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
   devRoutes(api, ports, inbox);
   entitlementRoutes(api, ports);
   if (!options.analyzer) analyzerRoutes(api);
-  if (options.webBuild) serveWebBuild(api, options.webBuild);
+  if (options.webBuild) await api.register(serveFiles, { root: options.webBuild });
   ports.publicUrl = await api.listen({
     host: options.host ?? "127.0.0.1",
     port: options.port ?? 0,

@@ -12,7 +12,7 @@ import { NoDog } from "@/components/dog/NoDog";
 import { Pills } from "@/components/Pills";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { useSelectedDog } from "@/hooks/useDog";
+import { useSelectedFile } from "@/hooks/useDog";
 import { useStored } from "@/hooks/useStored";
 import { useUnlocked } from "@/hooks/useUnlocked";
 import { readMonth } from "@/lib/db/dog-files";
@@ -24,7 +24,7 @@ import { useRecords } from "@/stores/records";
 export function CalendarScreen(): ReactElement {
   const today = useToday();
   const everyDog = useRecords((records) => records.files);
-  const selectedDog = useSelectedDog();
+  const selectedDog = useSelectedFile();
   const unlocked = useUnlocked();
   const [wantsAll, setWantsAll] = useState(false);
   const [isAdding, setAdding] = useState(false);

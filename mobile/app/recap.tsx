@@ -3,10 +3,10 @@ import { DogSwitcher } from "@/components/dog/DogSwitcher";
 import { NoDog } from "@/components/dog/NoDog";
 import { DogRecaps } from "@/components/recap/DogRecaps";
 import { Screen } from "@/components/Screen";
-import { useSelectedDog } from "@/hooks/useDog";
+import { useSelectedFile } from "@/hooks/useDog";
 
 export function RecapScreen(): ReactElement {
-  const file = useSelectedDog();
+  const file = useSelectedFile();
   return (
     <Screen underTabBar header={<DogSwitcher />}>
       {file ? (

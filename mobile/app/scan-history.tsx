@@ -19,7 +19,7 @@ import { readHistory } from "@/lib/db/history";
 
 export function ScanHistoryScreen(): ReactElement {
   const navigation = useNavigation();
-  const dogId = useSelectedDog()?.dog.id ?? "";
+  const dogId = useSelectedDog()?.id ?? "";
   const [area, setArea] = useState<ScanArea | null>(null);
   const [limit, setLimit] = useState(LIST_PAGE);
   const scans = useStored(readHistory<"scan">, dogId, "scan", {

@@ -18,7 +18,7 @@ import { useUnlocked } from "@/hooks/useUnlocked";
 export function ScanScreen(): ReactElement {
   const navigation = useNavigation();
   const unlocked = useUnlocked();
-  const dog = useSelectedDog()?.dog;
+  const dog = useSelectedDog();
   const header = (
     <DogSwitcher>
       <WorriedButton />

@@ -7,11 +7,11 @@ import { DogDay } from "@/components/today/DogDay";
 import { Greeting } from "@/components/today/Greeting";
 import { SyncStatus } from "@/components/today/SyncStatus";
 import { WorriedButton } from "@/components/worried/WorriedButton";
-import { useSelectedDog } from "@/hooks/useDog";
+import { useSelectedFile } from "@/hooks/useDog";
 import { useToday } from "@/stores/clock";
 
 export function TodayScreen(): ReactElement {
-  const file = useSelectedDog();
+  const file = useSelectedFile();
   const today = useToday();
   // A step back lasts until midnight: the next morning always opens on the new day.
   const [step, setStep] = useState({ takenOn: today, to: today });

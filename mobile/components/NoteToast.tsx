@@ -47,11 +47,19 @@ const CONFIG: ToastConfig = {
   note: ({ props, isVisible }) => isVisible && <NoteView {...props} />,
 };
 
+const ENTRANCE = { type: "timing", duration: 120 } as const;
+
 export function NoteToast(): ReactElement {
   const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + 24;
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Toast config={CONFIG} position="bottom" bottomOffset={bottomOffset} visibilityTime={4000} />
+      <Toast
+        config={CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        visibilityTime={4000}
+        animationConfig={ENTRANCE}
+      />
     </View>
   );
 }

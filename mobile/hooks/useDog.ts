@@ -1,4 +1,5 @@
-import type { DogFile } from "@wagday/core";
+import { type Dog, type DogFile } from "@wagday/core";
+import { useShallow } from "zustand/react/shallow";
 import { usePreferences } from "@/stores/preferences";
 import { useRecords } from "@/stores/records";
 
@@ -6,7 +7,16 @@ import { useRecords } from "@/stores/records";
 export const useDog = (dogId: string | undefined): DogFile | undefined =>
   useRecords(({ files }) => files.find(({ dog }) => dog.id === dogId));
 
-export function useSelectedDog(): DogFile | undefined {
+function useSelected<T>(pick: (file: DogFile | undefined) => T): T {
   const selectedId = usePreferences(({ selectedDogId }) => selectedDogId);
-  return useRecords(({ files }) => files.find(({ dog }) => dog.id === selectedId) ?? files[0]);
+  return useRecords(({ files }) =>
+    pick(files.find(({ dog }) => dog.id === selectedId) ?? files[0]),
+  );
 }
+
+export const useSelectedFile = (): DogFile | undefined => useSelected((file) => file);
+
+// These two don't change with a tick, so what uses them doesn't redraw.
+export const useSelectedDog = (): Dog | undefined => useSelected((file) => file?.dog);
+export const useDogs = (): Dog[] =>
+  useRecords(useShallow(({ files }) => files.map(({ dog }) => dog)));

@@ -2,7 +2,13 @@ import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo, Animated, Platform } from "react-native";
 
 const useNativeDriver = Platform.OS !== "web";
-const SPRING = { damping: 18, stiffness: 180 };
+// It rests within half a point, where the default would go on for a second more.
+const SPRING = {
+  damping: 18,
+  stiffness: 180,
+  restDisplacementThreshold: 0.5,
+  restSpeedThreshold: 10,
+};
 const FADE_MS = 120;
 
 /** A value that follows `toValue`. With reduced motion a spring jumps there, and fades stay. */

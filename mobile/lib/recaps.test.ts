@@ -33,3 +33,16 @@ test("every missing month gets its recap, and only a synced phone corrects one",
   await update(true, "2027-05-01");
   expect(await streaks()).toEqual(["2027-04: 0", "2027-03: 0", "2027-02: 0", "2027-01: 0"]);
 });
+
+test("undoing the only tick of the month before the dog was added corrects that recap", async () => {
+  const today = "2027-03-02";
+  const { db, save, fileOn } = await phoneWith(aDog({ addedOn: today }));
+  const file = await fileOn(today);
+  const filledIn = tickTask(planDay(file, today)[0], "2027-02-28", actOn(today));
+  for (const changes of [filledIn, takeBack(filledIn)]) {
+    await save(changes);
+    await updateRecaps(db, { today, isSynced: true, newId: randomUUID });
+  }
+  const recaps = await db.read((sql) => readHistory(sql, file.dog.id, "recap"));
+  expect(recaps).toMatchObject([{ month: "2027-02", bestStreak: 0 }]);
+});

@@ -26,7 +26,7 @@ interface Circumstances {
 const IN_DOUBT = `
   SELECT dog_id AS dogId, max(recaps_until, min(
     dog.fields ->> 'addedOn',
-    coalesce((SELECT min(day) FROM records WHERE dog_id = dog.dog_id AND kind = 'completion'), ?1)
+    coalesce((SELECT min(day) FROM records WHERE dog_id = dog.dog_id AND kind IN ('completion', 'recap')), ?1)
   )) AS day
   FROM cursors CROSS JOIN records AS dog USING (dog_id)
   WHERE dog.kind = 'dog' AND NOT more AND recaps_until < ?1`;

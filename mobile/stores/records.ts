@@ -42,6 +42,7 @@ export const isCurrent = (account: Account): boolean => useRecords.getState().ac
 
 /** `next`, made of `held`'s parts wherever they are equal, so that what shows them doesn't redraw. */
 function keepingUnchanged<T extends object>(held: T | undefined, next: T): T {
+  if (held && isEqual(held, next)) return held;
   const kept = { ...next };
   for (const key in next) {
     if (held && isEqual(held[key], next[key])) kept[key] = held[key];

@@ -52,6 +52,8 @@ export function startSyncing(account: Account, onRejected: (status: 401 | 410) =
       if (changed) {
         await reloadRecords(account);
         await removeSpentFiles(photoContext);
+        // A photo whose reference was refused is uploaded again.
+        if (reply.refused.length > 0) void workers?.photos.run();
       }
       if (!again) noteSynced();
       return again;

@@ -21,7 +21,20 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   BottomSheetFlatList: jest.requireActual("react-native").FlatList,
 }));
 jest.mock("expo-sqlite", () => ({
-  openDatabaseAsync: async () => jest.requireActual("../support/sqlite").openSqlite(),
+  async openDatabaseAsync() {
+    const sql = jest.requireActual("../support/sqlite").openSqlite();
+    const prepareAsync = async (source) => ({
+      async executeAsync(params) {
+        const rows = sql.database.all(source, params);
+        return {
+          ...sql.database.get("SELECT changes() AS changes"),
+          getAllAsync: async () => rows,
+        };
+      },
+      finalizeAsync: async () => {},
+    });
+    return { ...sql, prepareAsync };
+  },
   deleteDatabaseAsync: async () => {},
 }));
 jest.mock("expo-crypto", () => {

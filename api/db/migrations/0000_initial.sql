@@ -148,6 +148,7 @@ CREATE TABLE "photos" (
 	"uploader_id" uuid,
 	"dog_id" uuid,
 	"record" text,
+	"is_dark_or_blank" boolean DEFAULT false NOT NULL,
 	"uploaded_at" timestamptz NOT NULL
 );
 --> statement-breakpoint

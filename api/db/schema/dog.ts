@@ -79,6 +79,7 @@ export const photos = pgTable(
     dogId: uuid().references(() => dogs.id, { onDelete: "set null" }),
     /** `kind/id` of the record that refers to it. */
     record: text(),
+    isDarkOrBlank: boolean().notNull().default(false),
     uploadedAt: instant().notNull(),
   },
   (table) => [index().on(table.dogId, table.record), index().on(table.uploaderId, table.dogId)],

@@ -1,5 +1,5 @@
 import { composeResult, isLocked, TOO_UNCLEAR, type ScanArea, type ScanResult } from "@wagday/core";
-import { isDarkOrBlank } from "../images";
+import type { CleanPhoto } from "../images";
 import { photoIdIn, readPhoto } from "../photos";
 import type { Analyzer, Ports } from "../ports";
 import { noSuchDog, Problem } from "../problem";
@@ -17,10 +17,10 @@ export interface ScanRequest {
 export async function examinePhoto(
   analyzer: Analyzer,
   area: ScanArea,
-  jpeg: Buffer,
+  { jpeg, isDarkOrBlank }: CleanPhoto,
   cancelled?: AbortSignal,
 ): Promise<ScanResult> {
-  const sighting = (await isDarkOrBlank(jpeg))
+  const sighting = isDarkOrBlank
     ? { areaVisible: true, findings: [TOO_UNCLEAR.key] }
     : checkSighting(area, await analyzer.look(area, jpeg, cancelled));
   return { ...composeResult(area, sighting), notice: analyzer.notice ?? null };
@@ -38,7 +38,7 @@ export async function analyzeScan(
     });
   }
   if (!ownsDog(caller, dogId)) throw noSuchDog();
-  const jpeg = await readPhoto(ports, caller, photoIdIn(mediaUrl));
+  const photo = await readPhoto(ports, caller, photoIdIn(mediaUrl));
   const { analyzer } = ports;
   if (!analyzer) {
     throw new Problem(
@@ -50,7 +50,7 @@ export async function analyzeScan(
     );
   }
   return spendOn(ports.db, "scans", caller.user.id, () =>
-    examinePhoto(analyzer, area, jpeg, cancelled).catch((error: unknown) => {
+    examinePhoto(analyzer, area, photo, cancelled).catch((error: unknown) => {
       // Hanging up is no outage: it is neither logged as one nor refunded.
       throw cancelled.aborted ? new Problem(408, "The scan was cancelled.") : error;
     }),

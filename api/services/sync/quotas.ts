@@ -6,7 +6,6 @@ import type { RecordTable } from "../../db/record-tables";
 import { careItems, routineTasks } from "../../db/schema";
 import { Problem } from "../problem";
 import type { RecordChange } from "./check-change";
-import { checkEditedRecord } from "./check-sense";
 
 interface Quota {
   table: RecordTable & { endedOn: PgColumn };
@@ -21,7 +20,6 @@ const QUOTAS: Partial<Record<Kind, Quota>> = {
 
 /** Run after a write. Ended records don't count, and the routine's own tasks always get in. */
 export async function checkQuota(tx: Queries, change: RecordChange): Promise<void> {
-  await checkEditedRecord(tx, change);
   const { key, fields } = change;
   const quota = QUOTAS[key.kind];
   if (!quota || fields.endedOn !== null) return;

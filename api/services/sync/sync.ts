@@ -11,16 +11,19 @@ import { applyChange } from "./apply-change";
 async function readPages(
   db: Queries,
   caller: Caller,
-  cursors: SyncRequest["cursors"],
+  { cursors, changes }: SyncRequest,
 ): Promise<DogPage[]> {
   const pages: DogPage[] = [];
   let room = PAGE_SIZE;
   for (const { id, counter } of caller.dogs) {
     const cursor = Math.min(cursors[id] ?? 0, counter);
-    const records = cursor < counter && room > 0 ? await readRecords(db, id, cursor) : [];
+    const hasNews = cursor < counter || changes.some(({ dogId }) => dogId === id);
+    const isRead = hasNews && room > 0;
+    const records = isRead ? await readRecords(db, id, cursor) : [];
     const version = records.at(-1)?.version ?? cursor;
     room -= records.length;
-    pages.push({ id, version, more: version < counter, records });
+    const more = isRead ? records.length === PAGE_SIZE : hasNews;
+    pages.push({ id, version, more, records: records.map(({ version: _, ...record }) => record) });
   }
   return pages;
 }
@@ -40,7 +43,9 @@ export async function sync(ports: Ports, before: Caller, request: SyncRequest): 
   }
   if (request.changes.some(({ op }) => op !== "create")) await removeReleasedPhotos(ports);
 
-  const caller = request.changes.length > 0 ? await loadCaller(db, before.tokenHash) : before;
+  const altersCaller =
+    refused.length > 0 || request.changes.some(({ kind }) => kind === "dog" || kind === "user");
+  const caller = altersCaller ? await loadCaller(db, before.tokenHash) : before;
   const { epoch, user, entitlement } = caller;
-  return { epoch, user, entitlement, refused, dogs: await readPages(db, caller, request.cursors) };
+  return { epoch, user, entitlement, refused, dogs: await readPages(db, caller, request) };
 }

@@ -6,10 +6,9 @@ import { Pill } from "@/components/Pills";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { SPACE, TARGET } from "@/constants/theme";
-import { useSelectedDog } from "@/hooks/useDog";
+import { useDogs, useSelectedDog } from "@/hooks/useDog";
 import { useTheme } from "@/hooks/useTheme";
 import { selectDog } from "@/stores/preferences";
-import { useRecords } from "@/stores/records";
 import { DogAvatar } from "./DogAvatar";
 
 const NAMED_WIDTH = 110;
@@ -25,13 +24,13 @@ interface Props {
 export function DogSwitcher({ all, children }: Props): ReactElement {
   const theme = useTheme();
   const navigation = useNavigation();
-  const files = useRecords((records) => records.files);
+  const dogs = useDogs();
   const scroller = useRef<ScrollView>(null);
-  const selectedId = useSelectedDog()?.dog.id;
+  const selectedId = useSelectedDog()?.id;
 
-  const place = files.findIndex(({ dog }) => dog.id === selectedId);
+  const place = dogs.findIndex((dog) => dog.id === selectedId);
   // Past three dogs the drawings repeat, so each needs its name.
-  const namesAll = files.length > 3;
+  const namesAll = dogs.length > 3;
   useEffect(() => {
     if (place > 1)
       scroller.current?.scrollTo({
@@ -51,7 +50,7 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.dogs}
       >
-        {files.map(({ dog }) => {
+        {dogs.map((dog) => {
           const chosen = dog.id === selectedId && !all?.selected;
           return (
             <Tap
@@ -79,7 +78,7 @@ export function DogSwitcher({ all, children }: Props): ReactElement {
             </Tap>
           );
         })}
-        {all && files.length > 1 && (
+        {all && dogs.length > 1 && (
           <Pill
             role="checkbox"
             label="All"

@@ -1,5 +1,5 @@
 import { daysBetween, isShared, planDay, SLOTS, type Day, type DogFile } from "@wagday/core";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { TrialNote } from "@/components/billing/TrialNote";
 import { Button } from "@/components/Button";
 import { RemindersOff } from "@/components/care/RemindersOff";
@@ -12,6 +12,8 @@ import { DogNews } from "./DogNews";
 import { RestingTasks } from "./RestingTasks";
 import { SlotCard } from "./SlotCard";
 import { SyncStatus } from "./SyncStatus";
+
+const ROWS_ON_SCREEN = 6;
 
 interface Props {
   file: DogFile;
@@ -26,6 +28,10 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
 
   const tasks = planDay(file, day);
   const entries = dayEntries(file, tasks, day, today);
+  // The first frame draws what fits on a screen, and the next draws the rest.
+  const isWhole = useDeferredValue(true, false);
+  const rowsBefore = (index: number): number =>
+    entries.filter(({ slot }) => SLOTS.indexOf(slot) < index).length;
 
   return (
     <>
@@ -40,22 +46,24 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
       <SyncStatus isShared={isShared(file)} />
       <RemindersOff onlyIfUnasked />
       <DogNews file={file} />
-      {SLOTS.map((slot) => (
+      {SLOTS.filter((_, index) => isWhole || rowsBefore(index) < ROWS_ON_SCREEN).map((slot) => (
         <SlotCard key={slot} slot={slot} entries={entries.filter((entry) => entry.slot === slot)} />
       ))}
       {day === today ? (
-        <>
-          <RestingTasks
-            tasks={tasks.filter(({ state }) => state === "hidden" || state === "upcoming")}
-            today={today}
-          />
-          <Button
-            label="Add your own task"
-            icon="plus"
-            variant="text"
-            onPress={unlocked(() => setAdding(true))}
-          />
-        </>
+        isWhole && (
+          <>
+            <RestingTasks
+              tasks={tasks.filter(({ state }) => state === "hidden" || state === "upcoming")}
+              today={today}
+            />
+            <Button
+              label="Add your own task"
+              icon="plus"
+              variant="text"
+              onPress={unlocked(() => setAdding(true))}
+            />
+          </>
+        )
       ) : (
         <Button label="Back to today" variant="text" onPress={() => stepBack(0)} />
       )}

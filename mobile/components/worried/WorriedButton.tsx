@@ -5,7 +5,7 @@ import { useSelectedDog } from "@/hooks/useDog";
 
 export function WorriedButton(): ReactElement {
   const navigation = useNavigation();
-  const dogId = useSelectedDog()?.dog.id;
+  const dogId = useSelectedDog()?.id;
   return (
     <Button
       label="Worried?"

@@ -21,7 +21,8 @@ const QUERY = `json_object(
   'dogIds', json((SELECT json_group_array(dog_id ORDER BY rowid) FROM cursors)),
   'arrivingDogIds', json((SELECT json_group_array(dog_id) FROM cursors WHERE more)),
   'hasEverSynced', json(iif(EXISTS (SELECT * FROM server), 'true', 'false')),
-  'unsentCount', (SELECT count(*) FROM outbox) + (SELECT count(*) FROM photos WHERE change_id IS NULL),
+  'unsentCount', (SELECT count(*) FROM outbox) + (SELECT count(*) FROM set_aside)
+    + (SELECT count(*) FROM photos WHERE change_id IS NULL),
   'refusals', json((SELECT json_group_array(reason) FROM refusals)),
   'localPhotos', json((SELECT json_group_object(dog_id || '/' || kind || '/' || record_id, file) FROM photos))
 )`;
