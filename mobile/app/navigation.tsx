@@ -41,14 +41,25 @@ const onDemand = <Props extends object>(load: () => ComponentType<Props>) =>
     return createElement(load(), props);
   };
 
-const useIsSignedIn = (): boolean => useSession(({ phase }) => phase === "signed-in");
+const useIsSignedIn = (): boolean =>
+  useSession(({ phase }) => phase === "opening" || phase === "signed-in");
 const useIsSignedOut = (): boolean => !useIsSignedIn();
 const useHasSeenTour = (): boolean => usePreferences(({ tourSeen }) => tourSeen);
 const useNeedsTour = (): boolean => !useHasSeenTour();
 
-function BehindTabs({ children }: { children: ReactNode }): ReactNode {
+function SignedInLife(): null {
   useSignedInLife();
-  return children;
+  return null;
+}
+
+function BehindTabs({ children }: { children: ReactNode }): ReactElement {
+  const isOpen = useSession(({ phase }) => phase === "signed-in");
+  return (
+    <>
+      {children}
+      {isOpen && <SignedInLife />}
+    </>
+  );
 }
 
 const Tabs = createBottomTabNavigator({

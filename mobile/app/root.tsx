@@ -36,7 +36,10 @@ function Root(): ReactElement {
   const isDark = useColorScheme() === "dark";
   const theme = isDark ? DARK : LIGHT;
   const canOpen = useSession(({ phase }) => phase !== "storage-unavailable");
-  useEffect(() => void hide(), []);
+  const isOpening = useSession(({ phase }) => phase === "opening");
+  useEffect(() => {
+    if (!isOpening) hide();
+  }, [isOpening]);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeContext value={theme}>
@@ -63,17 +66,18 @@ function Root(): ReactElement {
 export function createApp(services: Services): ComponentType {
   provideServices(services);
   void preventAutoHideAsync();
-  const started = Promise.allSettled([
-    restoreSession().then(followLinks),
+  void restoreSession().then(followLinks);
+  const fonts = Promise.allSettled([
     loadAsync({ Poppins_400Regular, Poppins_600SemiBold }),
     loadIcons(),
   ]);
-  // SQLite opens on another thread. Meanwhile this one loads the navigator and the time zone data.
+  // While fonts load and SQLite opens, this thread loads the navigator and the time zone data.
   setTimeout(() => [Navigation, now()]);
   return function App() {
-    const [isReady, setReady] = useState(false);
-    useEffect(() => void started.then(() => setReady(true)), []);
-    return isReady ? <Root /> : null;
+    const [hasFonts, setHasFonts] = useState(false);
+    const isStarting = useSession(({ phase }) => phase === "starting");
+    useEffect(() => void fonts.then(() => setHasFonts(true)), []);
+    return hasFonts && !isStarting ? <Root /> : null;
   };
 }
 

@@ -9,9 +9,11 @@ import { SyncStatus } from "@/components/today/SyncStatus";
 import { WorriedButton } from "@/components/worried/WorriedButton";
 import { useSelectedFile } from "@/hooks/useDog";
 import { useToday } from "@/stores/clock";
+import { useSession } from "@/stores/session";
 
 export function TodayScreen(): ReactElement {
   const file = useSelectedFile();
+  const isOpen = useSession(({ phase }) => phase === "signed-in");
   const today = useToday();
   // A step back lasts until midnight: the next morning always opens on the new day.
   const [step, setStep] = useState({ takenOn: today, to: today });
@@ -30,11 +32,13 @@ export function TodayScreen(): ReactElement {
       {file ? (
         <DogDay file={file} day={day} stepBack={stepBack} />
       ) : (
-        <>
-          <Greeting />
-          <SyncStatus />
-          <NoDog title="Add your dog to build a routine." />
-        </>
+        isOpen && (
+          <>
+            <Greeting />
+            <SyncStatus />
+            <NoDog title="Add your dog to build a routine." />
+          </>
+        )
       )}
     </Screen>
   );

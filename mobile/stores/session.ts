@@ -17,7 +17,8 @@ import { eraseDrafts } from "./scan-drafts";
 import { startSyncing, stopSyncing } from "./sync";
 
 interface SessionState {
-  phase: "starting" | "signed-out" | "signed-in" | "storage-unavailable";
+  /** While `opening`, the owner is known and the tabs can mount, but the records aren't read yet. */
+  phase: "starting" | "opening" | "signed-out" | "signed-in" | "storage-unavailable";
   /** True from signing in until the owner has been led to their first screen. */
   isFresh: boolean;
   /** Set when the server ended the session. The owner's unsent changes wait for their return. */
@@ -82,6 +83,7 @@ export async function restoreSession(): Promise<void> {
       useEntitlement.persist.rehydrate(),
     ]);
     if (secret && usePreferences.getState().tourSeen) {
+      useSession.setState(({ phase }) => ({ phase: phase === "starting" ? "opening" : phase }));
       await openAccount(JSON.parse(secret));
       useSession.setState({ phase: "signed-in" });
     } else {

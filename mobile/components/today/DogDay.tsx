@@ -46,8 +46,13 @@ export function DogDay({ file, day, stepBack }: Props): ReactElement {
       <SyncStatus isShared={isShared(file)} />
       <RemindersOff onlyIfUnasked />
       <DogNews file={file} />
-      {SLOTS.filter((_, index) => isWhole || rowsBefore(index) < ROWS_ON_SCREEN).map((slot) => (
-        <SlotCard key={slot} slot={slot} entries={entries.filter((entry) => entry.slot === slot)} />
+      {SLOTS.map((slot, index) => (
+        <SlotCard
+          key={slot}
+          slot={slot}
+          entries={entries.filter((entry) => entry.slot === slot)}
+          most={isWhole ? Infinity : Math.max(0, ROWS_ON_SCREEN - rowsBefore(index))}
+        />
       ))}
       {day === today ? (
         isWhole && (

@@ -11,10 +11,17 @@ export const SLOT_ICONS: Record<Slot, IconName> = {
   evening: "weather-night",
 };
 
-export function SlotCard({ slot, entries }: { slot: Slot; entries: DayEntry[] }): ReactElement {
+interface Props {
+  slot: Slot;
+  entries: DayEntry[];
+  /** How many rows to draw for now. */
+  most: number;
+}
+
+export function SlotCard({ slot, entries, most }: Props): ReactElement {
   const isFolded = usePreferences(({ foldedSlots }) => foldedSlots.includes(slot));
   const { done, total } = tally(entries);
-  const shown = entries.filter(({ state }) => !isFolded || state !== "done");
+  const shown = entries.filter(({ state }) => !isFolded || state !== "done").slice(0, most);
   const progress =
     done === total ? `All ${done} done` : isFolded ? `${done} more done` : `${done} of ${total}`;
   const fold = (
