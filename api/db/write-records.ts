@@ -1,8 +1,8 @@
 import type { Kind } from "@wagday/core";
-import { and, eq, getTableColumns, notExists, sql, type SQL } from "drizzle-orm";
+import { and, eq, exists, getTableColumns, notExists, sql, type SQL } from "drizzle-orm";
 import { oncePer, type Queries } from "./connection";
 import { RECORD_TABLES, type RecordTable } from "./record-tables";
-import { appliedChanges, deletedRecords, dogs, owners } from "./schema";
+import { appliedChanges, deletedRecords, dogs, owners, users } from "./schema";
 
 export interface RecordKey {
   kind: Kind;
@@ -44,7 +44,15 @@ function prepareBeginChange(db: Queries) {
   const fresh = db
     .$with("fresh")
     .as(mark.onConflictDoNothing().returning({ id: appliedChanges.id }));
-  const turn = db.$with("turn").as(nextNumber(db, sql`exists (select from fresh)`));
+  // The user's row comes before the dog's, as in deleting an account, or the two could deadlock.
+  const user = db
+    .select()
+    .from(users)
+    .where(eq(users.id, placeholder("userId")))
+    .for("key share");
+  const turn = db
+    .$with("turn")
+    .as(nextNumber(db, and(sql`exists (select from fresh)`, exists(user))));
   return db
     .with(fresh, turn)
     .select()
