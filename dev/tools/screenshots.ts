@@ -18,7 +18,7 @@ const stack = await startStack(WEB_BUILD);
 const browser = await chromium.launch(chromiumOptions());
 const page = await browser.newPage({ ...PHONE, deviceScaleFactor: SCALE });
 const press = (label: string): Promise<void> =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true }).click();
+  page.locator(`[aria-label="${label}"]:not([aria-hidden=true] *)`).click();
 
 await page.goto(stack.url);
 await press("Sample owner");
