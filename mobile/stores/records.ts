@@ -50,16 +50,22 @@ function keepingUnchanged<T extends object>(held: T | undefined, next: T): T {
   return kept;
 }
 
-export async function reloadRecords(account: Account): Promise<void> {
-  const snapshot = await account.db.read((sql) => readSnapshot(sql, useClock.getState().day));
-  if (!isCurrent(account)) return;
-  useRecords.setState((held) => {
+/** It holds the database's turn until the store is set, so an older read never lands on a newer. */
+export const reloadRecords = (account: Account, dogId?: string): Promise<void> =>
+  account.db.read(async (sql) => {
+    const held = useRecords.getState();
+    const others = held.files.filter(({ dog }) => dog.id !== dogId);
+    const snapshot = await readSnapshot(
+      sql,
+      useClock.getState().day,
+      dogId ? { dogId, others } : undefined,
+    );
+    if (!isCurrent(account)) return;
     const files = snapshot.files.map((file, index) => keepingUnchanged(held.files[index], file));
-    return {
+    useRecords.setState({
       ...keepingUnchanged<Snapshot>(held, { ...snapshot, files }),
       revision: held.revision + 1,
-    };
+    });
   });
-}
 
 export const useUser = (): User => useRecords((records) => records.user);

@@ -54,7 +54,11 @@ export const save = (
       );
       await alsoWrite?.(sql);
     });
-    await reloadRecords(account);
+    const dogId = changes[0]?.dogId;
+    await reloadRecords(
+      account,
+      changes.every((change) => change.dogId === dogId) ? dogId : undefined,
+    );
     setTimeout(syncNow, AFTER_PAINT_MS);
   });
 

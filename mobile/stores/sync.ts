@@ -9,7 +9,7 @@ import { createWorker, type Worker } from "@/lib/sync/worker";
 import { useClock } from "./clock";
 import { expectEntitlement } from "./entitlement";
 import { usePreferences } from "./preferences";
-import { isCurrent, reloadRecords, type Account } from "./records";
+import { isCurrent, reloadRecords, useRecords, type Account } from "./records";
 
 interface SyncState {
   hasTried: boolean;
@@ -49,7 +49,13 @@ export function startSyncing(account: Account, onRejected: (status: 401 | 410) =
       });
       if (!isCurrent(account)) return false;
       hearEntitlement(reply.entitlement);
-      if (changed) {
+      // Years of a dog come in many pages, and the screen needs only the last of them.
+      const arriving = reply.dogs.filter(({ more }) => more).length;
+      const isMidway =
+        arriving > 0 &&
+        arriving === useRecords.getState().arrivingDogIds.length &&
+        reply.refused.length === 0;
+      if (changed && !isMidway) {
         await reloadRecords(account);
         await removeSpentFiles(photoContext);
         // A photo whose reference was refused is uploaded again.

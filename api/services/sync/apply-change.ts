@@ -1,5 +1,6 @@
 import { UNKNOWN_OWNER } from "@wagday/core";
 import { transaction, type Database, type Queries } from "../../db/connection";
+import { type VersionedRecord } from "../../db/read-records";
 import { RECORD_TABLES } from "../../db/record-tables";
 import {
   beginChange,
@@ -17,14 +18,14 @@ import { checkChange, checkSettings, type Envelope, type RecordChange } from "./
 import { checkEditedRecord } from "./check-sense";
 import { checkQuota } from "./quotas";
 
+/** A phone may say that it doesn't know who did something, but never that someone else did. */
+const credited = (fields: RecordChange["fields"], turn: Turn): RecordChange["fields"] =>
+  "by" in fields && fields.by !== UNKNOWN_OWNER ? { ...fields, by: turn.ownerId } : fields;
+
 /** False when there was nothing to do: a create for an id that is taken, or a second delete. */
 async function write(tx: Queries, { op, key, fields }: RecordChange, turn: Turn): Promise<boolean> {
   if (op === "delete") return deleteRecord(tx, key, turn.version);
-  if (op === "create") {
-    // A phone may say that it doesn't know who did something, but never that someone else did.
-    const by = fields.by === UNKNOWN_OWNER ? UNKNOWN_OWNER : turn.ownerId;
-    return insertRecord(tx, key, turn.version, { ...fields, by });
-  }
+  if (op === "create") return insertRecord(tx, key, turn.version, credited(fields, turn));
   if (await updateRecord(tx, key, turn.version, { ...fields, by: undefined })) return true;
   throw new Problem(404, "It had already been deleted.");
 }
@@ -42,7 +43,7 @@ async function applyToRecord(
   userId: string,
   change: RecordChange,
   turn?: Turn,
-): Promise<void> {
+): Promise<VersionedRecord | void> {
   const { op, key } = change;
   if (!turn && key.kind === "dog" && op === "create") {
     await openDog(tx, key.dogId, userId);
@@ -58,15 +59,22 @@ async function applyToRecord(
   if ("photoUri" in RECORD_TABLES[key.kind] && photoUri !== undefined) {
     await tiePhoto(tx, userId, key, photoUri);
   }
+  if (op !== "create") return;
+  const fields = credited(change.fields, turn);
+  return { kind: key.kind, id: key.id, version: turn.version, deleted: false, fields };
 }
 
-/** Applies one change once, or throws the `Problem` that refuses it and leaves no trace. */
-export async function applyChange(db: Database, userId: string, envelope: Envelope): Promise<void> {
+/** Applies one change once and gives any record that it created, or throws the `Problem` that refuses it. */
+export async function applyChange(
+  db: Database,
+  userId: string,
+  envelope: Envelope,
+): Promise<VersionedRecord | void> {
   const change = envelope.kind === "user" ? null : checkChange(envelope);
-  await transaction(db, async (tx) => {
+  return transaction(db, async (tx) => {
     const begun = await beginChange(tx, userId, envelope.id, change?.key.dogId ?? null);
     if (!begun) return;
-    if (change) await applyToRecord(tx, userId, change, begun.turn ?? undefined);
-    else await saveSettings(tx, userId, checkSettings(envelope));
+    if (change) return applyToRecord(tx, userId, change, begun.turn ?? undefined);
+    await saveSettings(tx, userId, checkSettings(envelope));
   });
 }

@@ -12,6 +12,7 @@ async function readPages(
   db: Queries,
   caller: Caller,
   { cursors, changes }: SyncRequest,
+  created: VersionedRecord | void,
 ): Promise<DogPage[]> {
   const pages: DogPage[] = [];
   let room = PAGE_SIZE;
@@ -19,7 +20,10 @@ async function readPages(
     const cursor = Math.min(cursors[id] ?? 0, counter);
     const hasNews = cursor < counter || changes.some(({ dogId }) => dogId === id);
     const isRead = hasNews && room > 0;
-    const records = isRead ? await readRecords(db, id, cursor) : [];
+    // The usual sync is one tick from a phone that is up to date, and its news is that tick alone.
+    const isAllTheNews =
+      changes.length === 1 && changes[0]!.dogId === id && created?.version === cursor + 1;
+    const records = !isRead ? [] : isAllTheNews ? [created] : await readRecords(db, id, cursor);
     const version = records.at(-1)?.version ?? cursor;
     room -= records.length;
     const more = isRead ? records.length === PAGE_SIZE : hasNews;
@@ -31,9 +35,10 @@ async function readPages(
 export async function sync(ports: Ports, before: Caller, request: SyncRequest): Promise<SyncReply> {
   const { db } = ports;
   const refused: SyncReply["refused"] = [];
+  let created: VersionedRecord | void = undefined;
   for (const change of request.changes) {
     try {
-      await applyChange(db, before.user.id, change);
+      created = await applyChange(db, before.user.id, change);
     } catch (error) {
       // If the account was deleted under this sync, this throws the 410 that says so.
       if (isMissingParent(error)) await loadCaller(db, before.tokenHash);
@@ -47,5 +52,5 @@ export async function sync(ports: Ports, before: Caller, request: SyncRequest): 
     refused.length > 0 || request.changes.some(({ kind }) => kind === "dog" || kind === "user");
   const caller = altersCaller ? await loadCaller(db, before.tokenHash) : before;
   const { epoch, user, entitlement } = caller;
-  return { epoch, user, entitlement, refused, dogs: await readPages(db, caller, request) };
+  return { epoch, user, entitlement, refused, dogs: await readPages(db, caller, request, created) };
 }

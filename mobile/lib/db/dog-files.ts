@@ -35,10 +35,11 @@ const STANDING =
 const rowsOf = (chosen: string): string =>
   `WITH chosen AS (${chosen}) SELECT ${AS_ROWS} FROM (SELECT * FROM chosen UNION ALL ${LAST_BEFORE})`;
 
-/** What every dog's days from `?1` on depend on. Its cost doesn't grow with the years. */
-export const ROWS_SINCE = rowsOf(
-  `${STANDING} UNION ALL SELECT * FROM records INDEXED BY records_by_day WHERE fields IS NOT NULL AND day >= ?1`,
-);
+/** What the days from `?1` on depend on, for the dog `?2` or all. Its cost doesn't grow with the years. */
+export const ROWS_SINCE = rowsOf(`
+  ${STANDING} AND dog_id = coalesce(?2, dog_id)
+  UNION ALL SELECT * FROM records INDEXED BY records_by_day
+  WHERE fields IS NOT NULL AND day >= ?1 AND dog_id = coalesce(?2, dog_id) AND kind <> 'scan'`);
 
 export function toDogFiles(rows: RecordRow[]): DogFile[] {
   const files = new Map<string, DogFile>();

@@ -27,12 +27,17 @@ const QUERY = `json_object(
   'localPhotos', json((SELECT json_group_object(dog_id || '/' || kind || '/' || record_id, file) FROM photos))
 )`;
 
-export async function readSnapshot(sql: Sql, today: Day): Promise<Snapshot> {
+/** After a change to one dog, `only` names it and holds the others, which aren't read again. */
+export async function readSnapshot(
+  sql: Sql,
+  today: Day,
+  only?: { dogId: string; others: DogFile[] },
+): Promise<Snapshot> {
   const { rows, dogIds, ...rest } = await selectJson<
     Omit<Snapshot, "files"> & { rows: RecordRow[]; dogIds: string[] }
-  >(sql, QUERY, [plusDays(today, -LIMITS.fillInDays)]);
-  const place = ({ dog }: DogFile): number => dogIds.indexOf(dog.id);
-  return { ...rest, files: toDogFiles(rows).sort((a, b) => place(a) - place(b)) };
+  >(sql, QUERY, [plusDays(today, -LIMITS.fillInDays), only?.dogId ?? null]);
+  const files = [...toDogFiles(rows), ...(only?.others ?? [])];
+  return { ...rest, files: dogIds.flatMap((id) => files.find(({ dog }) => dog.id === id) ?? []) };
 }
 
 export async function storeUser(sql: Sql, user: User): Promise<void> {
