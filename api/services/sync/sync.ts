@@ -1,6 +1,6 @@
 import type { DogPage, SyncReply, SyncRequest } from "@wagday/core";
 import { isMissingParent, type Queries } from "../../db/connection";
-import { PAGE_SIZE, readRecords } from "../../db/read-records";
+import { PAGE_SIZE, readRecords, type VersionedRecord } from "../../db/read-records";
 import { removeReleasedPhotos } from "../photos";
 import type { Ports } from "../ports";
 import { Problem } from "../problem";
